@@ -1,0 +1,39 @@
+import type { SqlConnection } from "@kratje/client/database/connection";
+import type { ComponentType, ReactElement } from "react";
+
+export interface PagerProps {
+  page: number;
+  onPageChange(page: number): void;
+  /** One keyed element a page. */
+  children: ReactElement[];
+}
+
+export interface TextFile {
+  name: string;
+  mimeType: "application/json" | "text/csv";
+  text: string;
+}
+
+export interface CrashReporter {
+  report(error: unknown): void;
+}
+
+/** Feedback is a nicety: these never throw, and nothing waits for them. */
+export interface Haptics {
+  tick(): void;
+  success(): void;
+}
+
+/** What the app needs of a device. An entry point builds these and hands them in. */
+export interface DeviceServices {
+  appVersion: string;
+  openDatabase(): Promise<SqlConnection>;
+  newId(): string;
+  /** The device's own clock, in milliseconds. */
+  now(): number;
+  Pager: ComponentType<PagerProps>;
+  shareFile(file: TextFile): Promise<void>;
+  openSystemSettings(): Promise<void>;
+  haptics: Haptics;
+  crashes: CrashReporter;
+}

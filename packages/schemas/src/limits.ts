@@ -1,0 +1,11 @@
+export const LIMITS = {
+  nameLength: 200,
+  noteLength: 10_000,
+  beers: 50_000,
+  count: 9999,
+  sizeMl: 5000,
+  firstYear: 1900,
+  abv: 70,
+  rating: 5,
+  priceCents: 999_999_999,
+} as const;
