@@ -1,5 +1,6 @@
+export * from "./catalog";
+export * from "./errors";
 export * from "./export-file";
 export * from "./fields";
 export * from "./limits";
 export * from "./records";
-export * from "./catalog";

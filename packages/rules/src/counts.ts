@@ -1,0 +1,30 @@
+import { type Batch, type LedgerEntry, LIMITS } from "@kratje/schemas";
+import { compareText } from "./arrays";
+
+/** Each batch's count, from all the ledger entries of its beer. A batch without entries is absent. */
+export function replayCounts(entries: readonly LedgerEntry[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  const hold = (batchId: string, count: number) =>
+    counts.set(batchId, Math.min(Math.max(count, 0), LIMITS.count));
+  const inOrder = entries
+    .filter((entry) => !entry.deleted)
+    .sort((a, b) => compareText(a.at, b.at) || compareText(a.id, b.id));
+
+  for (const entry of inOrder) {
+    const count = counts.get(entry.batch_id) ?? 0;
+    if (!("kind" in entry)) hold(entry.batch_id, count - entry.quantity);
+    else if (entry.kind === "set") hold(entry.batch_id, entry.quantity);
+    else if (entry.kind === "delta") hold(entry.batch_id, count + entry.quantity);
+    else if (entry.to_batch_id) {
+      const target = counts.get(entry.to_batch_id) ?? 0;
+      const carried = Math.min(entry.quantity, count, LIMITS.count - target);
+      hold(entry.batch_id, count - carried);
+      hold(entry.to_batch_id, target + carried);
+    }
+  }
+  return counts;
+}
+
+export function totalBottles(batches: readonly Pick<Batch, "count">[]): number {
+  return batches.reduce((total, batch) => total + batch.count, 0);
+}

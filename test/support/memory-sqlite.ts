@@ -1,0 +1,22 @@
+import type { SqlConnection } from "@kratje/client/database/connection";
+import initSqlJs from "sql.js";
+
+const engine = initSqlJs();
+
+/** Real SQLite in memory. Closing keeps the data, so opening it again is a restart of the app. */
+export async function openMemorySqlite(file?: Uint8Array): Promise<SqlConnection> {
+  const database = new (await engine).Database(file);
+  return {
+    async query(statement, parameters) {
+      const prepared = database.prepare(statement, parameters);
+      try {
+        const rows = [];
+        while (prepared.step()) rows.push(prepared.getAsObject());
+        return rows;
+      } finally {
+        prepared.free();
+      }
+    },
+    close: () => Promise.resolve(),
+  };
+}
