@@ -1,0 +1,21 @@
+export interface Searchable {
+  searchText: string;
+}
+
+const vocabularies = new WeakMap<readonly Searchable[], string[]>();
+
+function distinctWords(rows: readonly Searchable[]): string[] {
+  // Breweries and styles repeat, so dropping equal lines first leaves far fewer words to hash.
+  const texts = rows.map((row) => row.searchText);
+  const lines = new Set(texts.join("").split("\n"));
+  const words = new Set(Array.from(lines).join(" ").split(" "));
+  // Numbers and barcodes sort before every letter.
+  return Array.from(words).filter((word) => word >= "a");
+}
+
+/** The distinct words of these rows, without numbers. Built when the first typo needs it. */
+export function vocabularyOf(rows: readonly Searchable[]): readonly string[] {
+  const vocabulary = vocabularies.get(rows) ?? distinctWords(rows);
+  vocabularies.set(rows, vocabulary);
+  return vocabulary;
+}
