@@ -1,0 +1,43 @@
+import type { ErrorEvent, Exception, StackFrame } from "@sentry/react-native";
+import { Platform } from "react-native";
+
+const ERROR_CLASS = /^[A-Za-z]*(Error|Exception)$/;
+const APP_BUNDLE = /^app:\/\/\/(main\.jsbundle|index\.android\.bundle)$/;
+
+/**
+ * Builds the report anew from an allow-list: which kind of error, where in the code, and on which
+ * version. Messages stay behind, since any of them may quote a beer, an address or a share code.
+ */
+export function scrubCrashReport(event: ErrorEvent): ErrorEvent {
+  const { type, event_id, timestamp, platform, level, release, environment, sdk } = event;
+  return {
+    type,
+    event_id,
+    timestamp,
+    platform,
+    level,
+    release,
+    environment,
+    sdk,
+    contexts: { os: { name: Platform.OS, version: String(Platform.Version) } },
+    exception: { values: event.exception?.values?.map(scrubException) },
+  };
+}
+
+function scrubException({ type = "", mechanism, stacktrace }: Exception): Exception {
+  return {
+    type: ERROR_CLASS.test(type) ? type : "Error",
+    mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
+    stacktrace: { frames: stacktrace?.frames?.filter(isInBundle).map(scrubFrame) },
+  };
+}
+
+/** A stack starts with its message, and Sentry reads any line with a link or a path as a frame. */
+function isInBundle({ filename = "", lineno, colno }: StackFrame): boolean {
+  return APP_BUNDLE.test(filename) && lineno !== undefined && colno !== undefined;
+}
+
+/** The position is enough: the release's source map turns it into a file and a function. */
+function scrubFrame({ filename, lineno, colno, in_app }: StackFrame): StackFrame {
+  return { filename, lineno, colno, in_app };
+}
