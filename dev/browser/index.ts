@@ -1,0 +1,28 @@
+// First, or Fast Refresh doesn't work in a browser.
+import "@expo/metro-runtime";
+import { version } from "@kratje/mobile/package.json";
+import { openSqlite } from "@/device/sqlite";
+import { startKratje } from "@/start";
+import { installBarcodeDecoder } from "./barcode-decoder";
+import { BrowserFrame } from "./browser-frame";
+import { downloadFile } from "./download-file";
+import { explainSiteSettings } from "./site-settings";
+import { TabViewPager } from "./tab-view-pager";
+import "./styles.css";
+
+installBarcodeDecoder();
+
+startKratje(
+  {
+    appVersion: version,
+    openDatabase: openSqlite,
+    newId: () => crypto.randomUUID(),
+    now: () => Date.now(),
+    Pager: TabViewPager,
+    shareFile: downloadFile,
+    openSystemSettings: explainSiteSettings,
+    haptics: { tick: () => undefined, success: () => undefined },
+    crashes: { report: (error) => console.error("Crash report:", error) },
+  },
+  BrowserFrame,
+);
