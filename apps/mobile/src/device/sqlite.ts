@@ -1,14 +1,25 @@
-import type { SqlConnection } from "@kratje/client/database/connection";
+import type { SqlConnection, SqlValue } from "@kratje/client/database/connection";
 import { openDatabaseAsync } from "expo-sqlite";
 
 const DATABASE_FILE = "kratje.db";
 
 export async function openSqlite(): Promise<SqlConnection> {
-  // A cached connection could still be inside the transaction of an attempt that failed.
-  const database = await openDatabaseAsync(DATABASE_FILE, { useNewConnection: true });
-  return {
-    // Unlike runAsync, this steps a statement to its end, so an error on any row rejects.
-    query: (statement, parameters) => database.getAllAsync(statement, parameters),
-    close: () => database.closeAsync(),
-  };
+  const database = await openDatabaseAsync(DATABASE_FILE);
+
+  // Not database.getAllAsync: finalizing a failed statement throws too, and would hide the cause.
+  async function query(source: string, parameters: SqlValue[]): Promise<unknown[]> {
+    const statement = await database.prepareAsync(source);
+    let rows: unknown[];
+    try {
+      const result = await statement.executeAsync(parameters);
+      rows = await result.getAllAsync();
+    } catch (cause) {
+      await statement.finalizeAsync().catch(() => undefined);
+      throw cause;
+    }
+    await statement.finalizeAsync();
+    return rows;
+  }
+
+  return { query, close: () => database.closeAsync() };
 }
