@@ -4,6 +4,8 @@ import { toBuffer as drawBarcode } from "bwip-js/node";
 import { PNG } from "pngjs";
 import { stillVideo } from "./still-video";
 
+const ON_A_LABEL = { scale: 3, paddingwidth: 60, paddingheight: 120 };
+
 export type Symbology = "ean13" | "ean8" | "upca" | "upce" | "qrcode";
 
 /** Chromium opens the video when the camera starts, so call these before opening the scanner. */
@@ -25,8 +27,9 @@ export function fakeCamera(page: Page, videoFile: string): FakeCamera {
 
   return {
     showPicture,
-    showBarcode: async (bcid, text) => showPicture(await drawBarcode({ bcid, text, scale: 3 })),
-    showNothing: () => showPicture(PNG.sync.write(new PNG({ width: 1, height: 1 }))),
+    showBarcode: async (bcid, text) =>
+      showPicture(await drawBarcode({ bcid, text, ...ON_A_LABEL })),
+    showNothing: () => showPicture(PNG.sync.write(new PNG({ width: 640, height: 480 }))),
     async deny() {
       await page.context().clearPermissions();
       // Chromium denies whatever a grant leaves out.

@@ -9,19 +9,18 @@ function brightnessOnWhite(rgba: Buffer): number {
   return Math.round(WHITE + ((brightness - WHITE) * alpha) / 255);
 }
 
-/** A y4m video of one frame: the picture in grey, centred on white. Chromium plays it in a loop. */
+/** A y4m video whose one frame is the picture in grey. Chromium plays it in a loop. */
 export function stillVideo(png: Buffer): Buffer {
   const picture = PNG.sync.read(png);
-  const scale = Math.ceil(Math.max(picture.width / 640, picture.height / 480));
-  const [width, height] = [640 * scale, 480 * scale];
-  const left = Math.floor((width - picture.width) / 2);
-  const top = Math.floor((height - picture.height) / 2);
+  // The format stores colour for blocks of two by two.
+  const width = picture.width - (picture.width % 2);
+  const height = picture.height - (picture.height % 2);
 
-  const luma = Buffer.alloc(width * height, WHITE);
-  for (let y = 0; y < picture.height; y++) {
-    for (let x = 0; x < picture.width; x++) {
+  const luma = Buffer.alloc(width * height);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
       const at = (y * picture.width + x) * 4;
-      luma[(top + y) * width + left + x] = brightnessOnWhite(picture.data.subarray(at, at + 4));
+      luma[y * width + x] = brightnessOnWhite(picture.data.subarray(at, at + 4));
     }
   }
 
