@@ -1,0 +1,78 @@
+import type { ExpoConfig } from "expo/config";
+import { version } from "./package.json";
+
+const IDENTIFIER = "app.kratje";
+
+const CAMERA_REASON = {
+  en: "Kratje uses the camera to scan barcodes and trade codes. It keeps no pictures.",
+  nl: "Kratje gebruikt de camera om barcodes en ruilcodes te scannen. Er worden geen beelden bewaard.",
+};
+
+const isDevelopmentBuild = process.env.APP_VARIANT === "development";
+
+const config: ExpoConfig = {
+  name: "Kratje",
+  slug: "kratje",
+  version,
+  scheme: "kratje",
+  platforms: ["android", "ios"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  locales: {
+    en: { ios: { NSCameraUsageDescription: CAMERA_REASON.en } },
+    nl: { ios: { NSCameraUsageDescription: CAMERA_REASON.nl } },
+  },
+  ios: {
+    bundleIdentifier: IDENTIFIER,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        // A development build loads its code from Metro, over HTTP.
+        NSAllowsLocalNetworking: isDevelopmentBuild,
+      },
+    },
+  },
+  android: {
+    package: IDENTIFIER,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/monochrome-icon.png",
+      backgroundColor: "#1E5B45",
+    },
+    // Without an account, the phone's own backup is all that outlives a lost phone.
+    allowBackup: true,
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
+  },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    ["expo-dev-client", { addGeneratedScheme: isDevelopmentBuild }],
+    ["expo-localization", { supportedLocales: Object.keys(CAMERA_REASON) }],
+    [
+      "expo-camera",
+      {
+        cameraPermission: CAMERA_REASON.en,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash.png",
+        imageWidth: 160,
+        backgroundColor: "#F8F9F6",
+        dark: { image: "./assets/splash.png", backgroundColor: "#171A18" },
+      },
+    ],
+    "./plugins/without-cleartext-traffic.ts",
+    "./plugins/without-ml-kit-metrics.ts",
+  ],
+};
+
+export default config;
