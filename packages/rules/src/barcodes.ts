@@ -74,7 +74,8 @@ export function scannedBarcodeKey(type: string, data: string): string | null {
 }
 
 function unlabelledKey(code: string): string | null {
-  if (code.length === 8) return ean8Key(code) ?? upcEKey(code);
+  // Scanners also read a UPC-E that starts with 1, but a typed one is far more likely a slip.
+  if (code.length === 8) return ean8Key(code) ?? (code.startsWith("0") ? upcEKey(code) : null);
   if (code.length < 14) return ean13Key(code);
   return code.startsWith("000000") ? ean8Key(code.slice(6)) : ean13Key(code.slice(1));
 }
@@ -96,7 +97,7 @@ export function barcodeSpellings(key: string): string[] {
   return expanded === null ? [key] : [key, expanded];
 }
 
-/** The key, then the key that the same bottle has if it was typed instead of scanned, or the reverse. */
+/** The key, then its other reading: a typed EAN-8 may be a scanned UPC-E, and the reverse. */
 export function lookupKeys(key: string): string[] {
   return barcodeSpellings(key).filter((code) => code === key || checkDigitHolds(code));
 }
