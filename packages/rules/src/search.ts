@@ -1,8 +1,8 @@
 import { barcodeSpellings, typedBarcodeKey } from "./barcodes";
-import { otherSpellings } from "./search/spelling";
-import { rankByName, rowsHolding, type Term } from "./search/terms";
-import { type Searchable, vocabularyOf } from "./search/vocabulary";
-import { rememberedWordLine, wordLine } from "./search/word-line";
+import { otherSpellings } from "./matching/spelling";
+import { rankByName, rowsHolding, type Term } from "./matching/terms";
+import { type Searchable, vocabularyOf } from "./matching/vocabulary";
+import { rememberedWordLine, wordLine } from "./matching/word-line";
 import { foldedWords } from "./text";
 
 export interface SearchResult<T> {
@@ -33,9 +33,22 @@ export function searchText(fields: readonly (string | number | null)[]): string 
   return lines.join("\n");
 }
 
-/** Letters match anywhere in a word. A short number must start one, which keeps it out of barcodes. */
+/** Letters match anywhere in a word. A short number must start one, so it matches no barcode. */
 function exactTerm(word: string): Term {
   return [NUMBER.test(word) && word.length < SHORTEST_BARCODE_PART ? ` ${word}` : word];
+}
+
+/** The other spellings of a word that these rows hold, the most common first. */
+function guessesFor<T extends Searchable>(
+  word: string,
+  rows: readonly T[],
+  vocabulary: readonly string[],
+): { piece: string; holders: T[] }[] {
+  return otherSpellings(word, vocabulary)
+    .map((spelling) => ` ${spelling}`)
+    .map((piece) => ({ piece, holders: rowsHolding(rows, [piece]) }))
+    .filter(({ holders }) => holders.length > 0)
+    .sort((a, b) => b.holders.length - a.holders.length);
 }
 
 function searchWords<T extends Searchable>(rows: readonly T[], words: string[]): SearchResult<T> {
@@ -49,8 +62,9 @@ function searchWords<T extends Searchable>(rows: readonly T[], words: string[]):
     const matchesNothing =
       narrowed.length === 0 && (found === rows || rowsHolding(rows, term).length === 0);
     if (matchesNothing && !NUMBER.test(word)) {
-      term = otherSpellings(word, vocabularyOf(rows)).map((spelling) => ` ${spelling}`);
-      narrowed = rowsHolding(found, term);
+      const guesses = guessesFor(word, found, vocabularyOf(rows));
+      term = guesses.map(({ piece }) => piece);
+      narrowed = [...new Set(guesses.flatMap(({ holders }) => holders))];
       corrected = true;
     }
     if (narrowed.length === 0) return { rows: [], corrected: false };

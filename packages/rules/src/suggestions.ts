@@ -1,4 +1,4 @@
-import { rememberedWordLine } from "./search/word-line";
+import { rememberedWordLine } from "./matching/word-line";
 import { foldedWords, tidyText } from "./text";
 
 interface Suggestion {

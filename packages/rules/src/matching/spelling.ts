@@ -22,7 +22,7 @@ function withLettersSwapped(word: string, vocabulary: readonly string[]): string
   return vocabulary.filter((known) => swaps.has(known.slice(0, word.length)));
 }
 
-/** Cut into one piece more than it has slips, a word keeps a piece whole. That rules out most words. */
+/** Spares Fuse.js most words: cut into more pieces than it has slips, a word keeps one whole. */
 function sharingAPiece(word: string, slips: number, vocabulary: readonly string[]): string[] {
   const size = word.length / (slips + 1);
   const shortest = word.length - slips;
@@ -34,9 +34,11 @@ function sharingAPiece(word: string, slips: number, vocabulary: readonly string[
 }
 
 function withinSlips(word: string, slips: number, vocabulary: readonly string[]): string[] {
-  // Fuse.js scores slips per letter, plus 0.01 for each letter before the match.
-  const threshold = slips / word.length + 0.015;
-  const fuse = new Fuse(sharingAPiece(word, slips, vocabulary), { threshold, shouldSort: false });
+  const fuse = new Fuse(sharingAPiece(word, slips, vocabulary), {
+    // Fuse.js scores slips per letter. At this distance, each letter before the match is one too.
+    threshold: (slips + 0.5) / word.length,
+    distance: word.length,
+  });
   return fuse.search(word).map(({ item }) => item);
 }
 
