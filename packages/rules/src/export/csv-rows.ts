@@ -1,20 +1,10 @@
 import type { Batch, Beer, Collection } from "@kratje/schemas";
+import { compareText, groupBy } from "../arrays";
 import { sortKey } from "../text";
 import { batchShows, beerShows } from "../visibility";
 import type { CsvRow } from "./csv-columns";
 
 const isLive = (record: { deleted: boolean }): boolean => !record.deleted;
-
-function groupBy<T>(records: readonly T[], keyOf: (record: T) => string): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
-  for (const record of records) {
-    const key = keyOf(record);
-    const group = groups.get(key);
-    if (group) group.push(record);
-    else groups.set(key, [record]);
-  }
-  return groups;
-}
 
 /** Ties go by id, so that every device writes the same file. */
 function sortBy<T extends { id: string }>(
@@ -22,8 +12,8 @@ function sortBy<T extends { id: string }>(
   keyOf: (record: T) => string,
 ): T[] {
   return records
-    .map((record) => ({ record, key: `${keyOf(record)}\n${record.id}` }))
-    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map((record) => ({ record, key: keyOf(record) }))
+    .sort((a, b) => compareText(a.key, b.key) || compareText(a.record.id, b.record.id))
     .map(({ record }) => record);
 }
 

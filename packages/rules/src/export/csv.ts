@@ -2,6 +2,7 @@ import type { Collection, Language } from "@kratje/schemas";
 import Papa from "papaparse";
 import { type ColumnKind, CSV_COLUMNS, type CsvColumn } from "./csv-columns";
 import { csvRows } from "./csv-rows";
+import { guardText } from "./csv-text";
 
 /** What a spreadsheet in each language expects of a file that is simply opened. */
 const DIALECTS: Record<Language, { delimiter: string; decimalMark: string }> = {
@@ -13,24 +14,15 @@ const DIALECTS: Record<Language, { delimiter: string; decimalMark: string }> = {
 const BYTE_ORDER_MARK = "\ufeff";
 const NEWLINE = "\r\n";
 
-const FORMULA_LIKE = /^([\t\r\n]|\s*[=+\-@＝＋－＠])/;
-// A spreadsheet rewrites "007", "1/2" and "8.10", but shows "1664" as it is.
-const NUMBER_LIKE = /^(?![1-9]\d{0,9}$)[\s.,(€$£]*\d[\d\s.,:/%)€e+-]*$/i;
 // Import dialogs tend to split on all of these at once.
 const ANY_DELIMITER = /[,;\t]/;
-
-/** Text that starts with an apostrophe gets one too, so that dropping the first always undoes this. */
-function keepAsText(text: string): string {
-  const atRisk = text.startsWith("'") || FORMULA_LIKE.test(text) || NUMBER_LIKE.test(text);
-  return atRisk ? `'${text}` : text;
-}
 
 function writeCell(value: string, kind: ColumnKind, decimalMark: string): string {
   switch (kind) {
     case "plain":
       return value;
     case "text":
-      return keepAsText(value);
+      return guardText(value);
     case "barcode":
       return `'${value}`;
     case "number":
