@@ -24,20 +24,17 @@ export function scrubCrashReport(event: ErrorEvent): ErrorEvent {
   };
 }
 
-function scrubException({ type = "", mechanism, stacktrace }: Exception): Exception {
+function scrubException({ type = "", value = "", mechanism, stacktrace }: Exception): Exception {
   return {
     type: ERROR_CLASS.test(type) ? type : "Error",
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
-    stacktrace: { frames: stacktrace?.frames?.filter(isInBundle).map(scrubFrame) },
+    stacktrace: { frames: stacktrace?.frames?.flatMap((frame) => scrubFrame(frame, value) ?? []) },
   };
 }
 
-/** A stack starts with its message, and Sentry reads any line with a link or a path as a frame. */
-function isInBundle({ filename = "", lineno, colno }: StackFrame): boolean {
-  return APP_BUNDLE.test(filename) && lineno !== undefined && colno !== undefined;
-}
-
-/** The position is enough: the release's source map turns it into a file and a function. */
-function scrubFrame({ filename, lineno, colno, in_app }: StackFrame): StackFrame {
-  return { filename, lineno, colno, in_app };
+/** A stack starts with its message, and Sentry reads any line with a link or a slash as a frame. */
+function scrubFrame(frame: StackFrame, message: string): StackFrame | null {
+  const { filename = "", function: name = "", lineno, colno, in_app } = frame;
+  if (!APP_BUNDLE.test(filename) || lineno === undefined || colno === undefined) return null;
+  return { filename, function: message.includes(name) ? "?" : name, lineno, colno, in_app };
 }
