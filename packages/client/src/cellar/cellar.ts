@@ -1,0 +1,55 @@
+import type { TableName } from "@kratje/schemas";
+import type { SqlConnection } from "../database/connection";
+import { openDeviceDatabase } from "../database/open";
+import type { DeviceDatabase } from "../database/tables";
+import { type DeviceState, readDeviceState } from "./device-state";
+import { Edit, type Sources } from "./edit";
+import { type ListingChange, settle } from "./settle";
+
+export interface CellarChange extends ListingChange {
+  tables: ReadonlySet<TableName>;
+}
+
+/** The collection on this device. */
+export interface Cellar {
+  state(): DeviceState;
+  /** The device's clock, corrected by what the server last said. */
+  now(): number;
+  /** No write comes between the queries of one read. */
+  read<T>(query: (db: DeviceDatabase) => Promise<T>): Promise<T>;
+  /** Resolves once the change is on disk. If it rejects, nothing has changed. */
+  write<T>(change: (edit: Edit) => Promise<T>): Promise<T>;
+  subscribe(listener: (change: CellarChange) => void): () => void;
+  close(): Promise<void>;
+}
+
+export async function openCellar(sqlite: SqlConnection, sources: Sources): Promise<Cellar> {
+  const db = await openDeviceDatabase(sqlite);
+  const listeners = new Set<(change: CellarChange) => void>();
+  let state = await readDeviceState(db);
+
+  return {
+    state: () => state,
+    now: () => sources.now() + state.clockOffset,
+    read: (query) => db.connection().execute(query),
+    // The connection is held past the commit, so the next write starts from this one's state.
+    write: (change) =>
+      db.connection().execute(async (connection) => {
+        const { edit, result, listing } = await connection
+          .transaction()
+          .execute(async (transaction) => {
+            const edit = new Edit(transaction, sources, state);
+            const result = await change(edit);
+            return { edit, result, listing: await settle(transaction, edit.touched) };
+          });
+        state = edit.state;
+        for (const listener of listeners) listener({ ...listing, tables: edit.touched.tables });
+        return result;
+      }),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    close: () => db.destroy(),
+  };
+}

@@ -1,0 +1,21 @@
+import type { CatalogEntry, ListName, Records, TableName } from "@kratje/schemas";
+import type { Generated, Kysely } from "kysely";
+
+export interface DeviceTables extends Records {
+  /** One row for each beer that shows, derived from the records at every write. */
+  listings: { id: string; list: ListName; sort_key: string; bottles: number };
+  /** The records still to push. A record that changes again gets a new `seq`. */
+  outbox: {
+    seq: Generated<number>;
+    table_name: TableName;
+    record_key: string;
+    rejection: string | null;
+  };
+  catalog_cache: CatalogEntry;
+  device_state: { key: string; json: string };
+}
+
+export type DeviceDatabase = Kysely<DeviceTables>;
+
+/** SQLite stores these as 0 and 1. */
+export const BOOLEAN_COLUMNS = ["deleted", "show_amounts"] as const;

@@ -1,0 +1,47 @@
+import type { Batch } from "@kratje/schemas";
+import type { Edit } from "../cellar/edit";
+import { readById, readOrRefuse } from "../queries/records";
+import { logAdjustments, strikeOut } from "./ledger";
+import type { Undo } from "./undo";
+
+export type BatchDetails = Omit<Batch, "id" | "beer_id" | "updated_at" | "deleted">;
+
+export async function addBatch(edit: Edit, beerId: string, details: BatchDetails): Promise<string> {
+  const batch: Batch = {
+    ...details,
+    id: edit.newId(),
+    beer_id: beerId,
+    updated_at: edit.stamp(),
+    deleted: false,
+  };
+  await edit.save("batches", [batch]);
+  await logAdjustments(edit, [{ batch, kind: "set", quantity: details.count, reason: "added" }]);
+  return batch.id;
+}
+
+/** Pass `count` only if the user changed it: it overrules earlier take-outs on every device. */
+export async function editBatch(
+  edit: Edit,
+  id: string,
+  { count, ...description }: Partial<BatchDetails>,
+): Promise<void> {
+  const batch = await readOrRefuse(edit.db, "batches", id);
+  await edit.revise("batches", [batch], { ...description, deleted: false });
+  if (count !== undefined) {
+    await logAdjustments(edit, [{ batch, kind: "set", quantity: count, reason: "counted" }]);
+  }
+}
+
+export async function deleteBatches(edit: Edit, ids: readonly string[]): Promise<Undo> {
+  const batches = await readById(edit.db, "batches", ids);
+  await edit.revise("batches", batches, { deleted: true });
+  const removals = await logAdjustments(
+    edit,
+    batches.map((batch) => ({ batch, kind: "set", quantity: 0, reason: "removed" })),
+  );
+
+  return async (later) => {
+    await later.revise("batches", await readById(later.db, "batches", ids), { deleted: false });
+    await strikeOut(later, removals);
+  };
+}
