@@ -1,10 +1,7 @@
-import { createContext, use } from "react";
+import { createContext } from "react";
 import type { DeviceServices } from "@/device/services";
+import { useProvided } from "./use-provided";
 
 export const ServicesContext = createContext<DeviceServices | null>(null);
 
-export function useServices(): DeviceServices {
-  const services = use(ServicesContext);
-  if (!services) throw new Error("The entry point has not handed in the device's services.");
-  return services;
-}
+export const useServices = (): DeviceServices => useProvided(ServicesContext);

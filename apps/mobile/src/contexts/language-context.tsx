@@ -1,0 +1,33 @@
+import { type Language, LANGUAGES } from "@kratje/schemas";
+import { type Locale, useLocales } from "expo-localization";
+import { createContext, type PropsWithChildren, type ReactNode, useMemo } from "react";
+import { I18nextProvider } from "react-i18next";
+import { type Formats, formatsFor } from "@/lib/formats";
+import { translatorFor } from "@/locales";
+import { useKratjeSelector } from "@/store";
+import { useProvided } from "./use-provided";
+
+const FormatsContext = createContext<Formats | null>(null);
+
+export const useFormats = (): Formats => useProvided(FormatsContext);
+
+function firstSpoken(locales: readonly Locale[]): Language {
+  const spoken = locales.flatMap((locale) =>
+    LANGUAGES.filter((code) => code === locale.languageCode),
+  );
+  return spoken[0] ?? "en";
+}
+
+export function LanguageProvider({ children }: PropsWithChildren): ReactNode {
+  const locales = useLocales();
+  const language = useKratjeSelector((state) => state.device.language) ?? firstSpoken(locales);
+  const region = locales[0]?.regionCode ?? null;
+  const translator = useMemo(() => translatorFor(language), [language]);
+  const formats = useMemo(() => formatsFor(language, region), [language, region]);
+
+  return (
+    <I18nextProvider i18n={translator}>
+      <FormatsContext value={formats}>{children}</FormatsContext>
+    </I18nextProvider>
+  );
+}

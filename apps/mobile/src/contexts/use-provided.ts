@@ -1,0 +1,7 @@
+import { type Context, use } from "react";
+
+export function useProvided<T>(context: Context<T | null>): T {
+  const value = use(context);
+  if (value === null) throw new Error("A context is used outside its provider.");
+  return value;
+}

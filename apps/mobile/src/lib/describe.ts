@@ -1,0 +1,24 @@
+import type { Batch, Label } from "@kratje/schemas";
+import type { TFunction } from "i18next";
+import { dotted } from "./dotted";
+import type { Formats } from "./formats";
+
+export function styleAndAbv({ style, abv }: Label, formats: Formats): string {
+  return dotted(style, abv !== null && formats.abv(abv));
+}
+
+export function sizeAndYear(batch: Pick<Batch, "size_ml" | "year">, formats: Formats): string {
+  return dotted(formats.size(batch.size_ml), batch.year);
+}
+
+export function placeAndShelf(batch: Pick<Batch, "place" | "shelf">, t: TFunction): string {
+  return dotted(t(`batch.places.${batch.place}`), batch.shelf);
+}
+
+export function bestBefore(
+  { best_before }: Pick<Batch, "best_before">,
+  formats: Formats,
+  t: TFunction,
+): string | null {
+  return best_before && t("batch.bestBeforeDay", { day: formats.day(best_before) });
+}

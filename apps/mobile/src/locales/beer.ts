@@ -1,0 +1,56 @@
+import { bilingual } from "./bilingual";
+
+export const beer = bilingual({
+  en: {
+    new: "New beer",
+    edit: "Edit beer",
+    name: "Name",
+    brewery: "Brewery",
+    style: "Style",
+    abv: "ABV (%)",
+    barcode: "Barcode",
+    list: "List",
+    notes: "Notes",
+    open: "Open",
+    owned: {
+      stock: "{{count, number}} in Stock",
+      wish: "On your Wish list",
+      done: "On your Done list",
+    },
+    moveToList: "Move to list",
+    batchesStay: "Batches stay with their beer.",
+    moveQuestion: "Move to {{list}}?",
+    moveTo: "Move to {{list}}",
+    keepIn: "Keep in {{list}}",
+    moveReason: {
+      stock: "You have bottles of {{name}} now.",
+      done: "That was your last bottle of {{name}}.",
+    },
+  },
+  nl: {
+    new: "Nieuw bier",
+    edit: "Bier bewerken",
+    name: "Naam",
+    brewery: "Brouwerij",
+    style: "Stijl",
+    abv: "Alcohol (%)",
+    barcode: "Streepjescode",
+    list: "Lijst",
+    notes: "Notities",
+    open: "Openen",
+    owned: {
+      stock: "{{count, number}} op voorraad",
+      wish: "Staat bij je Wensen",
+      done: "Al eens gehad",
+    },
+    moveToList: "Naar andere lijst",
+    batchesStay: "Partijen blijven bij hun bier.",
+    moveQuestion: "Verplaatsen naar {{list}}?",
+    moveTo: "Verplaats naar {{list}}",
+    keepIn: "Laat bij {{list}} staan",
+    moveReason: {
+      stock: "Je hebt {{name}} nu in huis.",
+      done: "Dat was je laatste fles {{name}}.",
+    },
+  },
+});

@@ -1,0 +1,38 @@
+import { bilingual } from "./bilingual";
+
+export const lists = bilingual({
+  en: {
+    title: "Lists",
+    name: { stock: "Stock", wish: "Wish", done: "Done" },
+    empty: "Nothing here yet. Scan a bottle to start.",
+    addBeer: "Add a beer",
+    scanBottle: "Scan a bottle",
+    addManually: "Add manually",
+    search: "Search all lists",
+    clearSearch: "Clear search",
+    found_one: "{{count, number}} beer found",
+    found_other: "{{count, number}} beers found",
+    foundNear_one: "{{count, number}} beer with a similar spelling",
+    foundNear_other: "{{count, number}} beers with a similar spelling",
+    noMatches: "No beers found",
+    noMatchesAdvice: "Try a name, brewery, style or barcode.",
+    addAsNew: "Add it as a new beer",
+  },
+  nl: {
+    title: "Lijsten",
+    name: { stock: "Voorraad", wish: "Wensen", done: "Gehad" },
+    empty: "Hier staat nog niets. Scan een fles om te beginnen.",
+    addBeer: "Bier toevoegen",
+    scanBottle: "Scan een fles",
+    addManually: "Zelf invullen",
+    search: "Zoek in alle lijsten",
+    clearSearch: "Zoekopdracht wissen",
+    found_one: "{{count, number}} bier gevonden",
+    found_other: "{{count, number}} bieren gevonden",
+    foundNear_one: "{{count, number}} bier dat erop lijkt",
+    foundNear_other: "{{count, number}} bieren die erop lijken",
+    noMatches: "Geen bieren gevonden",
+    noMatchesAdvice: "Probeer een naam, brouwerij, stijl of streepjescode.",
+    addAsNew: "Toevoegen als nieuw bier",
+  },
+});

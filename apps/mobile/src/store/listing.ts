@@ -1,0 +1,81 @@
+import type { ListingChange } from "@kratje/client/cellar/settle";
+import { compareListed, type ListedBeer, type ListTotal } from "@kratje/client/queries/listing";
+import type { ListName } from "@kratje/schemas";
+import {
+  createSelector,
+  createSlice,
+  freeze,
+  original,
+  type PayloadAction,
+} from "@reduxjs/toolkit";
+
+interface ListingState {
+  /** Every beer that shows, in name order. */
+  beers: ListedBeer[];
+  /** SQLite's totals, which stand in until all the beers have been read. */
+  openingTotals: ListTotal[] | null;
+}
+
+export interface BeerList {
+  rows: ListedBeer[];
+  beers: number;
+  bottles: number;
+}
+
+const initialState: ListingState = { beers: [], openingTotals: [] };
+
+// Frozen here, so that Immer doesn't visit every row to freeze it.
+const sealed = (beers: ListedBeer[]): ListedBeer[] => freeze(beers);
+
+function merged(beers: ListedBeer[], { listed, unlisted }: ListingChange): ListedBeer[] {
+  const replaced = new Set([...unlisted, ...listed.map((beer) => beer.id)]);
+  const arriving = [...listed].sort((a, b) => compareListed(b, a));
+  const result: ListedBeer[] = [];
+  let next = arriving.pop();
+  for (const beer of beers) {
+    if (replaced.has(beer.id)) continue;
+    for (; next && compareListed(next, beer) < 0; next = arriving.pop()) result.push(next);
+    result.push(beer);
+  }
+  return next ? result.concat(next, arriving.reverse()) : result;
+}
+
+function splitByList({ beers, openingTotals }: ListingState): Record<ListName, BeerList> {
+  const empty = (): BeerList => ({ rows: [], beers: 0, bottles: 0 });
+  const lists = { stock: empty(), wish: empty(), done: empty() };
+  for (const beer of beers) {
+    const list = lists[beer.list];
+    list.beers = list.rows.push(beer);
+    list.bottles += beer.bottles;
+  }
+  for (const { list, ...total } of openingTotals ?? []) Object.assign(lists[list], total);
+  return lists;
+}
+
+export const listingSlice = createSlice({
+  name: "listing",
+  initialState,
+  reducers: {
+    listingOpened: (
+      _state,
+      { payload }: PayloadAction<{ rows: ListedBeer[]; totals: ListTotal[] }>,
+    ) => ({
+      beers: sealed([...payload.rows].sort(compareListed)),
+      openingTotals: payload.totals,
+    }),
+    listingChanged(state, { payload }: PayloadAction<ListingChange>) {
+      state.beers = sealed(merged((original(state) ?? state).beers, payload));
+    },
+    listingCompleted(state) {
+      state.openingTotals = null;
+    },
+  },
+  selectors: {
+    selectBeers: (state) => state.beers,
+    selectListingComplete: (state) => state.openingTotals === null,
+    selectLists: createSelector([(state: ListingState) => state], splitByList),
+  },
+});
+
+export const { listingOpened, listingChanged, listingCompleted } = listingSlice.actions;
+export const { selectBeers, selectListingComplete, selectLists } = listingSlice.selectors;
