@@ -1,0 +1,67 @@
+import { dayOf, type PeriodEdge, readDay } from "@kratje/rules/days";
+import { parseISO } from "date-fns/parseISO";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { TextInput } from "react-native-paper";
+import { DatePickerModal, en, enGB, nl, registerTranslation } from "react-native-paper-dates";
+import { useFormats } from "@/contexts/language-context";
+import { TARGET } from "@/styles/theme";
+import { useEntry } from "./entry-context";
+import { TextEntry } from "./TextEntry";
+
+registerTranslation("en-US", en);
+registerTranslation("en-GB", enGB);
+registerTranslation("nl", nl);
+
+/** A date that is typed as the label prints it, or picked from a calendar. */
+export function DayEntry({ label, edge }: { label: string; edge: PeriodEdge }): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { value, change } = useEntry();
+  const [picking, setPicking] = useState(false);
+  const day = readDay(value, formats.dayOrder, edge);
+
+  function pick({ date }: { date: Date | undefined }): void {
+    setPicking(false);
+    if (date) change(formats.typed.day(dayOf(date)));
+  }
+
+  return (
+    <>
+      <TextEntry
+        label={label}
+        placeholder={t(`form.dayPattern.${formats.dayOrder}`)}
+        inputMode="decimal"
+        // Written out in full, so the user sees which day "10-2030" became.
+        onBlur={() => day && change(formats.typed.day(day))}
+        right={
+          <TextInput.Icon
+            icon="calendar"
+            accessibilityLabel={t("form.openCalendar")}
+            forceTextInputFocus={false}
+            style={styles.calendar}
+            onPress={() => setPicking(true)}
+          />
+        }
+      />
+      {picking && (
+        <DatePickerModal
+          visible
+          mode="single"
+          label={label}
+          locale={formats.locale}
+          startWeekOnMonday={formats.dayOrder === "day-first"}
+          allowEditing={false}
+          date={day ? parseISO(day) : undefined}
+          onConfirm={pick}
+          onDismiss={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { width: TARGET, height: TARGET, margin: 0, borderRadius: TARGET / 2 },
+});

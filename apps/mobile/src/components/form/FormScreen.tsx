@@ -1,0 +1,58 @@
+import { useNavigation } from "expo-router";
+import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
+import { type PropsWithChildren, type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useOverlays } from "@/contexts/overlay-context";
+import { ActionButton } from "../ActionButton";
+import { Problem } from "../Problem";
+import { QuestionSheet } from "../QuestionSheet";
+import { Screen } from "../Screen";
+import { ScrollBody } from "../ScrollBody";
+import type { Submission } from "./use-entry-form";
+
+interface Props extends PropsWithChildren {
+  title: string;
+  submission: Submission;
+}
+
+/** A screen with Save above the keyboard, which asks before it lets typed text go. */
+export function FormScreen({ title, submission, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { absorbTaps } = useOverlays();
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(submission.edited, ({ data: { action } }) =>
+    submission.isFinished() ? navigation.dispatch(action) : setLeaving(action),
+  );
+
+  const save = (): void => {
+    absorbTaps();
+    submission.submit();
+  };
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          <Problem>{submission.invalid ? t("form.checkFields") : submission.failure}</Problem>
+          <ActionButton label={t("common.save")} onPress={save} />
+        </>
+      }
+    >
+      <ScrollBody>{children}</ScrollBody>
+      {leaving && (
+        <QuestionSheet
+          title={t("form.discardQuestion")}
+          text={t("form.discardText")}
+          yes={t("form.discard")}
+          no={t("form.keepEditing")}
+          danger
+          onYes={() => navigation.dispatch(leaving)}
+          onClose={() => setLeaving(null)}
+        />
+      )}
+    </Screen>
+  );
+}
