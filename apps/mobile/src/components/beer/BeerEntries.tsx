@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useListSegments } from "@/hooks/use-list-segments";
+import { Panel } from "../Panel";
+import { OwnSuggestions } from "./OwnSuggestions";
+import type { BeerFormApi } from "./use-beer-form";
+
+// Autocorrect would "fix" most beer names.
+const PROPER_NAME = { autoCapitalize: "words", autoCorrect: false, autoComplete: "off" } as const;
+
+export function BeerEntries({ form }: { form: BeerFormApi }): ReactNode {
+  const { t } = useTranslation();
+  const lists = useListSegments();
+
+  return (
+    <Panel>
+      <form.AppField name="name">
+        {({ TextEntry }) => <TextEntry label={t("beer.name")} {...PROPER_NAME} />}
+      </form.AppField>
+      {(["brewery", "style"] as const).map((name) => (
+        <form.AppField key={name} name={name}>
+          {({ TextEntry }) => (
+            <TextEntry label={t(`beer.${name}`)} {...PROPER_NAME}>
+              <OwnSuggestions of={name} />
+            </TextEntry>
+          )}
+        </form.AppField>
+      ))}
+      <form.AppField name="abv">
+        {({ TextEntry }) => <TextEntry label={t("beer.abv")} inputMode="decimal" />}
+      </form.AppField>
+      <form.AppField name="barcode">
+        {({ TextEntry }) => <TextEntry label={t("beer.barcode")} inputMode="numeric" />}
+      </form.AppField>
+      <form.AppField name="list">
+        {({ ChoiceEntry }) => <ChoiceEntry label={t("beer.list")} segments={lists} />}
+      </form.AppField>
+      <form.AppField name="notes">
+        {({ TextEntry }) => <TextEntry label={t("beer.notes")} multiline />}
+      </form.AppField>
+    </Panel>
+  );
+}

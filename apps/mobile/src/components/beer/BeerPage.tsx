@@ -1,0 +1,81 @@
+import type { BeerInFull } from "@kratje/client/queries/beer";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Text } from "react-native-paper";
+import { BatchSections } from "../batch/BatchSections";
+import { TakeOutSheet } from "../batch/TakeOutSheet";
+import { GroupChoiceSheet } from "../group/GroupChoiceSheet";
+import { IconAction } from "../IconAction";
+import { Panel } from "../Panel";
+import { Pill, Pills } from "../Pill";
+import { Screen } from "../Screen";
+import { ScrollBody } from "../ScrollBody";
+import { Section } from "../Section";
+import { BeerBanner } from "./BeerBanner";
+import { BeerMenu } from "./BeerMenu";
+
+export function BeerPage({ beer, batches, groups }: BeerInFull): ReactNode {
+  const { t } = useTranslation();
+  const [taking, setTaking] = useState<{ batchId?: string } | null>(null);
+  const [grouping, setGrouping] = useState(false);
+
+  return (
+    <Screen
+      actions={
+        <>
+          <IconAction
+            icon="pencil-outline"
+            label={t("common.edit")}
+            onPress={() => router.navigate(`/beers/${beer.id}/edit`)}
+          />
+          <BeerMenu beer={beer} onAddToGroup={() => setGrouping(true)} />
+        </>
+      }
+    >
+      <ScrollBody
+        banner={<BeerBanner beer={beer} batches={batches} onTakeOut={() => setTaking({})} />}
+      >
+        <BatchSections
+          beer={beer}
+          batches={batches}
+          onTakeOut={(batchId) => setTaking({ batchId })}
+        />
+        {beer.notes ? (
+          <Section title={t("beer.notes")}>
+            <Panel>
+              <Text variant="bodyMedium" selectable>
+                {beer.notes}
+              </Text>
+            </Panel>
+          </Section>
+        ) : null}
+        <Section title={t("groups.title")}>
+          <Pills>
+            {groups.map(({ id, name }) => (
+              <Pill key={id} filled label={name} onPress={() => router.navigate(`/groups/${id}`)} />
+            ))}
+            <Pill icon="plus" label={t("groups.addTo")} onPress={() => setGrouping(true)} />
+          </Pills>
+        </Section>
+        {beer.barcode && (
+          <Section title={t("beer.barcode")}>
+            <Text variant="bodyMedium" selectable>
+              {beer.barcode}
+            </Text>
+          </Section>
+        )}
+      </ScrollBody>
+      {taking && (
+        <TakeOutSheet beer={beer} batches={batches} {...taking} onClose={() => setTaking(null)} />
+      )}
+      {grouping && (
+        <GroupChoiceSheet
+          beerIds={[beer.id]}
+          memberOf={groups}
+          onClose={() => setGrouping(false)}
+        />
+      )}
+    </Screen>
+  );
+}

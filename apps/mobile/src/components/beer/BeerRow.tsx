@@ -1,0 +1,34 @@
+import type { ListedBeer } from "@kratje/client/queries/listing";
+import { router } from "expo-router";
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useFormats } from "@/contexts/language-context";
+import { styleAndAbv } from "@/lib/describe";
+import { Row, type RowProps } from "../Row";
+import { BottleBadge } from "./BottleBadge";
+import { ListChip } from "./ListChip";
+
+interface Props extends Pick<RowProps, "choice" | "action" | "onPress"> {
+  beer: ListedBeer;
+  /** Where beers from several lists stand together. */
+  withList?: boolean;
+}
+
+export const BeerRow = memo(function BeerRow({ beer, withList, ...row }: Props): ReactNode {
+  const formats = useFormats();
+  return (
+    <Row
+      title={beer.name}
+      details={[beer.brewery, styleAndAbv(beer, formats)]}
+      onPress={() => router.navigate(`/beers/${beer.id}`)}
+      {...row}
+    >
+      <View style={styles.badges}>
+        {withList && <ListChip list={beer.list} />}
+        {beer.list === "stock" && <BottleBadge count={beer.bottles} list="stock" />}
+      </View>
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({ badges: { alignItems: "flex-end", gap: 4 } });

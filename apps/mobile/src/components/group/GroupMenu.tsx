@@ -1,0 +1,48 @@
+import { deleteGroup, renameGroup } from "@kratje/client/edits/groups";
+import type { Group } from "@kratje/schemas";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useCellar } from "@/contexts/cellar-context";
+import { useUndoable } from "@/hooks/use-undoable";
+import { goBack } from "@/lib/go-back";
+import { MenuButton } from "../MenuButton";
+import { GroupNameSheet } from "./GroupNameSheet";
+
+export function GroupMenu({ group }: { group: Group }): ReactNode {
+  const { t } = useTranslation();
+  const cellar = useCellar();
+  const undoably = useUndoable();
+  const [renaming, setRenaming] = useState(false);
+
+  function remove(): void {
+    goBack();
+    undoably(t("common.deleted", { name: group.name }), (edit) => deleteGroup(edit, group.id));
+  }
+
+  return (
+    <>
+      <MenuButton
+        label={t("common.moreActions")}
+        title={group.name}
+        items={[
+          { icon: "pencil-outline", title: t("groups.rename"), onPress: () => setRenaming(true) },
+          {
+            icon: "delete-outline",
+            title: t("groups.delete"),
+            details: [t("groups.beersStay")],
+            tone: "danger",
+            onPress: remove,
+          },
+        ]}
+      />
+      {renaming && (
+        <GroupNameSheet
+          title={t("groups.rename")}
+          name={group.name}
+          save={(name) => cellar.write((edit) => renameGroup(edit, group.id, name))}
+          onClose={() => setRenaming(false)}
+        />
+      )}
+    </>
+  );
+}
