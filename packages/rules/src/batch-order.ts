@@ -7,6 +7,7 @@ const NEVER = "9999";
 export function compareBatches(a: Batch, b: Batch): number {
   return (
     PLACES.indexOf(a.place) - PLACES.indexOf(b.place) ||
+    Number(a.count === 0) - Number(b.count === 0) ||
     compareText(a.best_before ?? NEVER, b.best_before ?? NEVER) ||
     compareText(String(a.year ?? NEVER), String(b.year ?? NEVER)) ||
     a.size_ml - b.size_ml ||

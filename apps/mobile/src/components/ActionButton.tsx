@@ -33,7 +33,7 @@ export function ActionButton({
     side: { ground: CLEAR, edge: colors.primary, ink: colors.primary },
     quiet: { ground: CLEAR, edge: CLEAR, ink: colors.primary },
     danger: { ground: colors.error, edge: colors.error, ink: colors.onError },
-    disabled: { ground: colors.surfaceDisabled, edge: CLEAR, ink: colors.onSurfaceDisabled },
+    disabled: { ground: colors.surfaceDisabled, edge: CLEAR, ink: colors.outline },
   }[disabled ? "disabled" : tone];
 
   return (

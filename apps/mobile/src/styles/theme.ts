@@ -29,7 +29,7 @@ const LIGHT = {
   variant: "#EDF1EC",
   text: "#1A1C1A",
   muted: "#49524B",
-  outline: "#737D75",
+  outline: "#6C766E",
   divider: "#D9DFD9",
   error: "#B3261E",
   onError: "#FFFFFF",

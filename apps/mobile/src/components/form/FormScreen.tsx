@@ -1,7 +1,8 @@
 import { useNavigation } from "expo-router";
 import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
-import { type PropsWithChildren, type ReactNode, useState } from "react";
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useNotify } from "@/contexts/notice-context";
 import { useOverlays } from "@/contexts/overlay-context";
 import { ActionButton } from "../ActionButton";
 import { Problem } from "../Problem";
@@ -21,6 +22,10 @@ export function FormScreen({ title, submission, children }: Props): ReactNode {
   const navigation = useNavigation();
   const { absorbTaps } = useOverlays();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+
+  // A notice from the previous screen would lie over the fields.
+  const notify = useNotify();
+  useEffect(() => notify(null), [notify]);
 
   usePreventRemove(submission.edited, ({ data: { action } }) =>
     submission.isFinished() ? navigation.dispatch(action) : setLeaving(action),
