@@ -14,6 +14,7 @@ export default defineConfig({
     // The global setup sets this before any worker reads this file.
     baseURL: process.env.KRATJE_APP_URL,
     launchOptions: chromiumOptions(),
+    actionTimeout: 10_000,
     screenshot: "only-on-failure",
     trace: "retain-on-failure",
   },

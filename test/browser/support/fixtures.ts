@@ -3,10 +3,13 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { test as base, expect } from "@playwright/test";
 import { chromiumOptions } from "./chromium";
+import { Collector } from "./collector";
 import { fakeCamera, type FakeCamera } from "./fake-camera";
 import { watchProblems } from "./watch-problems";
 
 interface TestFixtures {
+  /** The app, freshly installed and open on the lists. */
+  app: Collector;
   camera: FakeCamera;
 }
 
@@ -29,6 +32,10 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     const problems = await watchProblems(context);
     await use(context);
     expect(problems, "uncaught errors and calls to other hosts").toEqual([]);
+  },
+  app: async ({ page }, use) => {
+    await page.goto("/");
+    await use(new Collector(page));
   },
   camera: ({ page, cameraVideo }, use) => use(fakeCamera(page, cameraVideo)),
 });

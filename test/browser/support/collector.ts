@@ -1,0 +1,93 @@
+import { readFile } from "node:fs/promises";
+import { expect, type Locator, type Page } from "@playwright/test";
+
+/** Labels of form fields, with what to type. */
+type Texts = Record<string, string>;
+
+/** Uses the app as a person does: by what the screen says. */
+export class Collector {
+  readonly page: Page;
+
+  constructor(page: Page) {
+    this.page = page;
+  }
+
+  button(name: string | RegExp): Locator {
+    return this.page.getByRole("button", { name, exact: true });
+  }
+
+  heading(name: string | RegExp): Locator {
+    return this.page.getByRole("heading", { name, exact: true });
+  }
+
+  field(name: string): Locator {
+    return this.page.getByRole("textbox", { name, exact: true });
+  }
+
+  radio(name: string): Locator {
+    return this.page.getByRole("radio", { name });
+  }
+
+  tab(name: string): Locator {
+    return this.page.getByRole("tab", { name });
+  }
+
+  text(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  /** The row that has this title. */
+  row(title: string): Locator {
+    return this.page
+      .getByRole("button")
+      .filter({ has: this.page.getByText(title, { exact: true }) });
+  }
+
+  get stockTotal(): Locator {
+    return this.page.getByTestId("stock-total").filter({ visible: true });
+  }
+
+  async tap(...buttons: (string | RegExp)[]): Promise<void> {
+    for (const name of buttons) await this.button(name).tap();
+  }
+
+  async fill(texts: Texts): Promise<void> {
+    for (const [label, text] of Object.entries(texts)) await this.field(label).fill(text);
+  }
+
+  async search(text: string): Promise<void> {
+    await this.page.getByRole("searchbox").fill(text);
+  }
+
+  /** From the lists to the new beer's page. */
+  async addBeer(name: string, { list = "Stock", ...texts }: Texts = {}): Promise<void> {
+    await this.tap("Add a beer", "Add manually");
+    await this.fill({ Name: name, ...texts });
+    await this.radio(list).tap();
+    await this.tap("Save");
+    await expect(this.button("Add batch")).toBeVisible();
+  }
+
+  /** From a beer's page, and back to it. */
+  async addBatch(count: number, { place = "Fridge", ...texts }: Texts = {}): Promise<void> {
+    await this.tap("Add batch");
+    await this.fill({ Bottles: String(count), ...texts });
+    await this.radio(place).tap();
+    await this.tap("Save");
+    await expect(this.button("Save")).toBeHidden();
+  }
+
+  /** From the lists to the page of a new Stock beer with one batch. */
+  async stock(name: string, count: number, texts: Texts = {}): Promise<void> {
+    await this.addBeer(name, texts);
+    await this.addBatch(count);
+  }
+
+  /** Restarts the app on Settings, and returns the exported file's text. */
+  async exportAs(kind: "JSON" | "CSV"): Promise<string> {
+    await this.page.goto("/settings");
+    const download = this.page.waitForEvent("download");
+    await this.row(`Export as ${kind}`).tap();
+    return readFile(await (await download).path(), "utf8");
+  }
+}
