@@ -1,11 +1,44 @@
+import { z } from "zod";
+
 export const ERROR_CODES = [
-  "database_too_new",
-  "not_enough_bottles",
+  // Any request
+  "invalid_request",
   "not_found",
+  "server_error",
+  "signed_out",
+  "too_large",
+  "too_many_requests",
+
+  // Signing in
+  "mail_failed",
+  "no_account",
+  "wrong_code",
+
+  // The collection
+  "invalid_record",
+  "not_enough_bottles",
+  "stamp_in_future",
   "too_many_beers",
   "too_many_bottles",
+  "too_many_records",
+
+  // On the device only
+  "database_too_new",
+  "unreachable",
 ] as const;
 export type ErrorCode = (typeof ERROR_CODES)[number];
+
+/** A newer server may know codes that this app doesn't. */
+export const errorCodeField = z.enum(ERROR_CODES).catch("server_error");
+
+export const errorAnswerSchema = z.object({
+  error: z.object({
+    code: errorCodeField,
+    message: z.string(),
+    /** What is wrong with each field of the request, by its path. */
+    fields: z.record(z.string(), z.string()).optional(),
+  }),
+});
 
 /** A foreseen "no", as opposed to a fault. The app translates its code. */
 export class Refusal extends Error {
@@ -16,4 +49,8 @@ export class Refusal extends Error {
     this.name = "Refusal";
     this.code = code;
   }
+}
+
+export function isRefusal(error: unknown, ...codes: ErrorCode[]): error is Refusal {
+  return error instanceof Refusal && codes.includes(error.code);
 }

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { stampField } from "./fields";
-import { RECORD_SCHEMAS } from "./records";
+import { collectionSchema, RECORD_SCHEMAS } from "./records";
 
 export const EXPORT_FORMAT = "kratje";
 export const EXPORT_VERSION = 1;
@@ -9,15 +9,10 @@ export const exportFileSchema = z.object({
   format: z.literal(EXPORT_FORMAT),
   version: z.literal(EXPORT_VERSION),
   exported_at: stampField,
-  beers: z.array(RECORD_SCHEMAS.beers),
-  batches: z.array(RECORD_SCHEMAS.batches),
-  consumptions: z.array(RECORD_SCHEMAS.consumptions),
-  adjustments: z.array(RECORD_SCHEMAS.adjustments),
-  tastings: z.array(RECORD_SCHEMAS.tastings),
+  ...collectionSchema.shape,
   // Share codes are keys to live data, so they stay out of a file that gets passed around.
   groups: z.array(
     RECORD_SCHEMAS.groups.omit({ invite_code: true, public_slug: true, show_amounts: true }),
   ),
-  group_members: z.array(RECORD_SCHEMAS.group_members),
 });
 export type ExportFile = z.infer<typeof exportFileSchema>;

@@ -8,4 +8,8 @@ export const LIMITS = {
   abv: 70,
   rating: 5,
   priceCents: 999_999_999,
+  pushRecords: 2000,
+  pushBytes: 5_000_000,
+  /** How far ahead of the server's clock a pushed stamp may lie. */
+  stampAheadMs: 60_000,
 } as const;

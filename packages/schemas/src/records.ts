@@ -142,3 +142,9 @@ export const TABLES = Object.keys(RECORD_SCHEMAS) as TableName[];
 
 export type Records = { [T in TableName]: z.infer<(typeof RECORD_SCHEMAS)[T]> };
 export type Collection = { [T in TableName]: Records[T][] };
+
+export const collectionSchema = z.object(
+  Object.fromEntries(TABLES.map((table) => [table, z.array(RECORD_SCHEMAS[table])])) as {
+    [T in TableName]: z.ZodArray<(typeof RECORD_SCHEMAS)[T]>;
+  },
+);

@@ -3,19 +3,50 @@ import { bilingual } from "./bilingual";
 
 export const errors = bilingual<Record<ErrorCode, string>>({
   en: {
-    database_too_new:
-      "It was saved by a newer version of Kratje. Nothing has been erased: update the app to open it.",
-    not_enough_bottles: "There aren't that many bottles left.",
+    invalid_request: "The server didn't understand that. Updating the app may help.",
     not_found: "That no longer exists.",
+    server_error: "The server has a problem. Try again in a while.",
+    signed_out: "You have been signed out. Sign in again to go on.",
+    too_large: "That is too much to send at once.",
+    too_many_requests: "Too many tries. Wait a while, then try again.",
+
+    mail_failed: "The e-mail couldn't be sent. Check the address, or try again in a while.",
+    no_account: "There is no account for this address.",
+    wrong_code: "That code is wrong or has expired. Check it, or ask for a new one.",
+
+    invalid_record: "The server found a value that it can't accept.",
+    not_enough_bottles: "There aren't that many bottles left.",
+    stamp_in_future: "This change is dated in the future. Check your phone's clock.",
     too_many_beers: "A collection holds at most 50,000 beers.",
     too_many_bottles: "A batch holds at most 9,999 bottles.",
+    too_many_records: "At most 2,000 changes can be sent at once.",
+
+    database_too_new:
+      "It was saved by a newer version of Kratje. Nothing has been erased: update the app to open it.",
+    unreachable: "Needs a connection. The server couldn't be reached.",
   },
   nl: {
-    database_too_new:
-      "Ze is opgeslagen met een nieuwere versie van Kratje. Er is niets gewist: werk de app bij om verder te gaan.",
-    not_enough_bottles: "Zoveel flessen zijn er niet meer.",
+    invalid_request: "De server begreep dat niet. Misschien helpt het om de app bij te werken.",
     not_found: "Dat bestaat niet meer.",
+    server_error: "De server heeft een storing. Probeer het straks opnieuw.",
+    signed_out: "Je bent uitgelogd. Log opnieuw in om verder te gaan.",
+    too_large: "Dat is te veel om in één keer te versturen.",
+    too_many_requests: "Te vaak geprobeerd. Wacht een tijdje en probeer het dan opnieuw.",
+
+    mail_failed:
+      "De e-mail kon niet worden verstuurd. Kijk het adres na, of probeer het straks opnieuw.",
+    no_account: "Er is geen account met dit adres.",
+    wrong_code: "Die code klopt niet of is verlopen. Kijk hem na, of vraag een nieuwe aan.",
+
+    invalid_record: "De server vond een waarde die niet is toegestaan.",
+    not_enough_bottles: "Zoveel flessen zijn er niet meer.",
+    stamp_in_future: "Deze wijziging ligt in de toekomst. Kijk de klok van je telefoon na.",
     too_many_beers: "In een collectie passen hoogstens 50.000 bieren.",
     too_many_bottles: "In een partij passen hoogstens 9.999 flessen.",
+    too_many_records: "Er kunnen hoogstens 2.000 wijzigingen tegelijk worden verstuurd.",
+
+    database_too_new:
+      "Ze is opgeslagen met een nieuwere versie van Kratje. Er is niets gewist: werk de app bij om verder te gaan.",
+    unreachable: "Verbinding nodig. De server is niet bereikbaar.",
   },
 });

@@ -1,3 +1,4 @@
+import { UNSHARED } from "@kratje/rules/merge";
 import type { Group } from "@kratje/schemas";
 import type { Edit } from "../cellar/edit";
 import { anyOf } from "../database/bulk";
@@ -12,9 +13,7 @@ export async function addGroup(edit: Edit, name: string): Promise<string> {
   const group: Group = {
     id: edit.newId(),
     name,
-    invite_code: null,
-    public_slug: null,
-    show_amounts: false,
+    ...UNSHARED,
     updated_at: edit.stamp(),
     deleted: false,
   };

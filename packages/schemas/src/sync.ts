@@ -1,0 +1,28 @@
+import { z } from "zod";
+import { errorCodeField } from "./errors";
+import { stampField } from "./fields";
+import { collectionSchema, TABLES } from "./records";
+
+export const pullAnswerSchema = z.object({
+  changes: collectionSchema.partial(),
+  cursor: z.string(),
+  more: z.boolean(),
+  /** The cursor was from before a restore: this page starts over, and the device should push all it has. */
+  reset: z.boolean(),
+  server_time: stampField,
+});
+export type PullAnswer = z.infer<typeof pullAnswerSchema>;
+
+const rejectionSchema = z.object({
+  table: z.enum(TABLES),
+  /** For a group member, `group_id:beer_id`. */
+  id: z.string(),
+  code: errorCodeField,
+});
+export type Rejection = z.infer<typeof rejectionSchema>;
+
+export const pushAnswerSchema = z.object({
+  rejected: z.array(rejectionSchema),
+  server_time: stampField,
+});
+export type PushAnswer = z.infer<typeof pushAnswerSchema>;
