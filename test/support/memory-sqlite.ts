@@ -1,10 +1,14 @@
 import type { SqlConnection } from "@kratje/client/database/connection";
 import initSqlJs from "sql.js";
 
+export interface MemorySqlite extends SqlConnection {
+  toFile(): Uint8Array;
+}
+
 const engine = initSqlJs();
 
 /** Real SQLite in memory. Closing keeps the data, so opening it again is a restart of the app. */
-export async function openMemorySqlite(file?: Uint8Array): Promise<SqlConnection> {
+export async function openMemorySqlite(file?: Uint8Array): Promise<MemorySqlite> {
   const database = new (await engine).Database(file);
   return {
     async query(statement, parameters) {
@@ -18,5 +22,6 @@ export async function openMemorySqlite(file?: Uint8Array): Promise<SqlConnection
       }
     },
     close: () => Promise.resolve(),
+    toFile: () => database.export(),
   };
 }
