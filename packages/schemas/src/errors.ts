@@ -29,7 +29,10 @@ export const ERROR_CODES = [
 export type ErrorCode = (typeof ERROR_CODES)[number];
 
 /** A newer server may know codes that this app doesn't. */
-export const errorCodeField = z.enum(ERROR_CODES).catch("server_error");
+export const errorCodeField = z
+  .enum(ERROR_CODES)
+  .catch("server_error")
+  .meta({ type: "string", enum: ERROR_CODES });
 
 export const errorAnswerSchema = z.object({
   error: z.object({

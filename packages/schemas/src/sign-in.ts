@@ -10,6 +10,7 @@ export const codeRequestSchema = z.object({
   email: emailField,
   locale: z.string().max(35).nullish(),
 });
+export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
 export const verificationSchema = z.object({
   email: emailField,

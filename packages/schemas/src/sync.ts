@@ -26,3 +26,11 @@ export const pushAnswerSchema = z.object({
   server_time: stampField,
 });
 export type PushAnswer = z.infer<typeof pushAnswerSchema>;
+
+export const pullQuerySchema = z.object({ since: z.string().max(200).optional() });
+
+/** The records are left unchecked here: each gets its own verdict, so that a bad one blocks no other. */
+export const pushSchema = z.object({
+  changes: z.partialRecord(z.enum(TABLES), z.array(z.unknown()).nullish()),
+});
+export type Push = z.infer<typeof pushSchema>;
