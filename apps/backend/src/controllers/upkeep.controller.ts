@@ -1,0 +1,28 @@
+import { randomUUID } from "node:crypto";
+import { describeFault } from "../describe-fault";
+import type { Services } from "../services";
+import type { Store } from "../store/store";
+
+export async function databaseAnswers({ store, logger }: Services): Promise<boolean> {
+  try {
+    await store.epoch.read();
+    return true;
+  } catch (error) {
+    logger.error({ fault: describeFault(error) }, "database does not answer");
+    return false;
+  }
+}
+
+export async function removeExpired({ store, clock }: Services): Promise<void> {
+  for (const subject of [store.codes, store.sessions, store.counters]) {
+    await subject.removeExpired(clock.now());
+  }
+}
+
+/** Makes every device sync from scratch, and withdraws share codes that may have been revoked since. */
+export function recoverFromRestore(store: Store): Promise<void> {
+  return store.transaction(async ({ epoch, records }) => {
+    await epoch.replace(randomUUID());
+    await records.unshareAllGroups();
+  });
+}

@@ -1,0 +1,61 @@
+import { type ErrorCode, LIMITS, Refusal } from "@kratje/schemas";
+import type { Context, ErrorHandler } from "hono";
+import { HTTPException } from "hono/http-exception";
+import type { ContentfulStatusCode } from "hono/utils/http-status";
+import type { ZodError } from "zod";
+import { LimitReached } from "../controllers/allowance";
+import { describeFault } from "../describe-fault";
+import type { Logger } from "../services";
+
+type Answer = [status: ContentfulStatusCode, message: string];
+
+const FAULT: Answer = [500, "Something went wrong on the server."];
+const ANSWERS: Partial<Record<ErrorCode, Answer>> = {
+  invalid_request: [400, "The request is malformed."],
+  wrong_code: [400, "The code is wrong, used or expired."],
+  signed_out: [401, "This needs the bearer token of a live session."],
+  no_account: [404, "There is no account for this address."],
+  not_found: [404, "There is nothing here."],
+  too_large: [413, "The body is too large."],
+  too_many_records: [413, `A push holds at most ${LIMITS.pushRecords} records.`],
+  too_many_requests: [429, "Too many tries. Retry-After says how long to wait."],
+  mail_failed: [502, "The mail server did not take the mail."],
+};
+
+const NAMED_FIELDS = 10;
+const QUOTED_LENGTH = 200;
+
+interface Particulars {
+  status?: ContentfulStatusCode;
+  message?: string;
+  fields?: Record<string, string>;
+}
+
+export function errorAnswer(c: Context, code: ErrorCode, particulars: Particulars = {}): Response {
+  const [usualStatus, usualMessage] = ANSWERS[code] ?? FAULT;
+  const { status = usualStatus, message = usualMessage, fields } = particulars;
+  return c.json({ error: { code, message, fields } }, status);
+}
+
+export function invalidFieldsAnswer(c: Context, { issues }: ZodError): Response {
+  // Zod quotes unknown keys, which are as long as the sender likes.
+  const cut = (text: string): string => text.slice(0, QUOTED_LENGTH);
+  const fields = issues
+    .slice(0, NAMED_FIELDS)
+    .map(({ path, message }) => [cut(path.join(".")) || "body", cut(message)]);
+  return errorAnswer(c, "invalid_request", { fields: Object.fromEntries(fields) });
+}
+
+export function answerErrors(logger: Logger): ErrorHandler {
+  return (error, c) => {
+    if (error instanceof LimitReached) {
+      c.header("Retry-After", String(Math.ceil(error.waitMs / 1000)));
+    }
+    if (error instanceof Refusal) return errorAnswer(c, error.code);
+    if (error instanceof HTTPException && error.status < 500) {
+      return errorAnswer(c, "invalid_request", { status: error.status, message: error.message });
+    }
+    logger.error({ fault: describeFault(error) }, "request failed");
+    return errorAnswer(c, "server_error");
+  };
+}

@@ -1,0 +1,93 @@
+import type { PageSize } from "@kratje/rules/cursor";
+import { UNSHARED } from "@kratje/rules/merge";
+import type { FiledRecord, Stored } from "@kratje/rules/stored-records";
+import type { TableName } from "@kratje/schemas";
+import { type RawBuilder, sql } from "kysely";
+import type { Database } from "../schema/tables";
+import { writeRecords } from "./write-records";
+
+export interface RevisedRecord extends FiledRecord {
+  revision: number;
+}
+
+type Keys = readonly string[];
+
+/** Each write takes the user's row lock, and gives every record the user's next revision. */
+export interface RecordStore {
+  find<T extends TableName>(userId: string, table: T, keys: Keys): Promise<Map<string, Stored[T]>>;
+  childrenOf<T extends TableName>(userId: string, table: T, parentIds: Keys): Promise<Stored[T][]>;
+  childKeysOf(userId: string, table: TableName, parentIds: Keys): Promise<string[]>;
+  countUndeleted(userId: string, table: TableName): Promise<number>;
+  /** In order of revision. */
+  pageAfter(userId: string, revision: number, size: PageSize): Promise<RevisedRecord[]>;
+  /** Overwrites without merging. Each key may occur once. */
+  put(userId: string, records: readonly FiledRecord[]): Promise<void>;
+  /** Writes only the records whose key is new, and says how many those were. */
+  addNew(userId: string, records: readonly FiledRecord[]): Promise<number>;
+  /** For all users, and without new revisions, so it goes with a new epoch. */
+  unshareAllGroups(): Promise<void>;
+}
+
+/** One parameter, however long the list is. */
+const anyOf = (values: Keys): RawBuilder<string> => sql`any(${values})`;
+
+export function recordStore(db: Database): RecordStore {
+  const ownedBy = (userId: string) => db.selectFrom("records").where("user_id", "=", userId);
+  const within = (userId: string, table: TableName) =>
+    ownedBy(userId).where("table_name", "=", table);
+  const below = (userId: string, table: TableName, parentIds: Keys) =>
+    within(userId, table).where("parent_id", "=", anyOf(parentIds));
+
+  return {
+    async find(userId, table, keys) {
+      const rows = await within(userId, table)
+        .where("key", "=", anyOf(keys))
+        .select(["key", "data"])
+        .execute();
+      return new Map(rows.map(({ key, data }) => [key, data as Stored[typeof table]]));
+    },
+    async childrenOf(userId, table, parentIds) {
+      const rows = await below(userId, table, parentIds).select("data").execute();
+      return rows.map(({ data }) => data as Stored[typeof table]);
+    },
+    async childKeysOf(userId, table, parentIds) {
+      const rows = await below(userId, table, parentIds).select("key").execute();
+      return rows.map(({ key }) => key);
+    },
+    async countUndeleted(userId, table) {
+      const { count } = await within(userId, table)
+        .where(sql<boolean>`data -> 'deleted' = 'false'`)
+        .select(db.fn.countAll().as("count"))
+        .executeTakeFirstOrThrow();
+      return Number(count);
+    },
+    pageAfter(userId, revision, size) {
+      const candidates = ownedBy(userId)
+        .where("revision", ">", String(revision))
+        .select(["table_name", "key", "data", "revision"])
+        .select(sql<number>`sum(bytes) over (order by revision) - bytes`.as("bytes_before"))
+        .orderBy("revision")
+        .limit(size.records);
+      return db
+        .selectFrom(candidates.as("candidates"))
+        .where("bytes_before", "<", size.bytes)
+        .select(["table_name as table", "key", "data as record"])
+        .select(sql<number>`revision::float8`.as("revision"))
+        .orderBy("candidates.revision")
+        .execute();
+    },
+    async put(userId, records) {
+      await writeRecords(db, userId, records, "overwrite");
+    },
+    addNew: (userId, records) => writeRecords(db, userId, records, "skip"),
+    async unshareAllGroups() {
+      const unshared = sql`${JSON.stringify(UNSHARED)}::jsonb`;
+      await db
+        .updateTable("records")
+        .set({ data: sql`data || ${unshared}` })
+        .where("table_name", "=", "groups")
+        .where(sql<boolean>`not data @> ${unshared}`)
+        .execute();
+    },
+  };
+}
