@@ -1,0 +1,52 @@
+import type { Queries, Store } from "@kratje/backend/store/store";
+import { memoryCodes, memoryCounters, memorySessions, memoryUsers } from "./memory-accounts";
+import { memoryEpoch, memoryRecords } from "./memory-records";
+import { type MemoryTables, memoryTables } from "./memory-tables";
+
+function queriesOn(tables: MemoryTables): Queries {
+  return {
+    codes: memoryCodes(tables),
+    counters: memoryCounters(tables),
+    epoch: memoryEpoch(tables),
+    records: memoryRecords(tables),
+    sessions: memorySessions(tables),
+    users: memoryUsers(tables),
+  };
+}
+
+function withEachKey<T extends object>(shape: T, make: (key: keyof T) => unknown): T {
+  return Object.fromEntries(Object.keys(shape).map((key) => [key, make(key as keyof T)])) as T;
+}
+
+/** Runs one query or transaction at a time, which is why it needs no locks. */
+export function memoryStore(): Store {
+  let tables = memoryTables();
+  let queue: Promise<unknown> = Promise.resolve();
+
+  function inTurn<T>(work: () => Promise<T>): Promise<T> {
+    const result = queue.then(work);
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  const alone: Store["snapshot"] = (work) => inTurn(() => work(queriesOn(tables)));
+  const shape = queriesOn(tables);
+  const singleQueries = withEachKey(shape, (subject) =>
+    withEachKey(shape[subject], (name) => {
+      return (...args: unknown[]) =>
+        alone(async (all) => Reflect.apply(all[subject][name], null, args));
+    }),
+  );
+
+  return {
+    ...singleQueries,
+    snapshot: alone,
+    transaction: (work) =>
+      inTurn(async () => {
+        const draft = memoryTables(tables);
+        const result = await work(queriesOn(draft));
+        tables = draft;
+        return result;
+      }),
+  };
+}
