@@ -1,14 +1,16 @@
 import { type Batch, type LedgerEntry, LIMITS } from "@kratje/schemas";
 import { compareText } from "./arrays";
 
+export function compareEntries(a: LedgerEntry, b: LedgerEntry): number {
+  return compareText(a.at, b.at) || compareText(a.id, b.id);
+}
+
 /** Each batch's count, from all the ledger entries of its beer. A batch without entries is absent. */
 export function replayCounts(entries: readonly LedgerEntry[]): Map<string, number> {
   const counts = new Map<string, number>();
   const hold = (batchId: string, count: number) =>
     counts.set(batchId, Math.min(Math.max(count, 0), LIMITS.count));
-  const inOrder = entries
-    .filter((entry) => !entry.deleted)
-    .sort((a, b) => compareText(a.at, b.at) || compareText(a.id, b.id));
+  const inOrder = entries.filter((entry) => !entry.deleted).sort(compareEntries);
 
   for (const entry of inOrder) {
     const count = counts.get(entry.batch_id) ?? 0;

@@ -8,6 +8,8 @@ import { type ListingChange, settle } from "./settle";
 
 export interface CellarChange extends ListingChange {
   tables: ReadonlySet<TableName>;
+  /** Whether there is something new to push. */
+  queued: boolean;
 }
 
 /** The collection on this device. */
@@ -43,7 +45,8 @@ export async function openCellar(sqlite: SqlConnection, sources: Sources): Promi
             return { edit, result, listing: await settle(transaction, edit.touched) };
           });
         state = edit.state;
-        for (const listener of listeners) listener({ ...listing, tables: edit.touched.tables });
+        const news = { ...listing, tables: edit.touched.tables, queued: edit.queued };
+        for (const listener of listeners) listener(news);
         return result;
       }),
     subscribe(listener) {

@@ -2,8 +2,25 @@ import type { Language, Place } from "@kratje/schemas";
 import { replaceRows } from "../database/bulk";
 import type { DeviceDatabase } from "../database/tables";
 
+/** What goes when the collection parts with its account. */
+interface AccountState {
+  /** Whose collection this is, also while they are signed out. */
+  owner: { userId: string; email: string } | null;
+  /** Differs for each sign-in, and is null in between. */
+  sessionId: string | null;
+  cursor: string | null;
+  lastPulledAt: string | null;
+}
+
+export const NO_ACCOUNT: AccountState = {
+  owner: null,
+  sessionId: null,
+  cursor: null,
+  lastPulledAt: null,
+};
+
 /** What this device remembers for itself. None of it is synced or exported. */
-export interface DeviceState {
+export interface DeviceState extends AccountState {
   /** Null follows the device. */
   language: Language | null;
   theme: "system" | "light" | "dark";
@@ -15,6 +32,7 @@ export interface DeviceState {
 }
 
 export const FRESH_DEVICE: DeviceState = {
+  ...NO_ACCOUNT,
   language: null,
   theme: "system",
   lastPlace: "fridge",

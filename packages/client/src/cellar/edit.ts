@@ -22,6 +22,7 @@ export class Edit {
     beerIds: new Set<string>(),
     batchIds: new Set<string>(),
   };
+  queued = false;
   state: DeviceState;
   private readonly deviceTime: () => number;
 
@@ -55,6 +56,7 @@ export class Edit {
     await this.store(table, checked);
     const marks = checked.map((record) => ({ table_name: table, record_key: recordKey(record) }));
     await replaceRows(this.db, "outbox", marks);
+    this.queued ||= marks.length > 0;
   }
 
   /** Saves only the records that really change, so a stale copy never wins by being saved again. */

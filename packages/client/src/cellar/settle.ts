@@ -42,10 +42,10 @@ export async function settle(
       change.listed.push(
         toListedBeer({ ...beer, sort_key: sortKey(beer.name), bottles: totalBottles(batches) }),
       );
-    } else {
-      change.unlisted.push(beer.id);
+      beerIds.delete(beer.id);
     }
   }
+  change.unlisted = [...beerIds];
 
   const listings = change.listed.map(({ id, list, sort_key, bottles }) => ({
     id,

@@ -29,6 +29,8 @@ export async function openDeviceDatabase(sqlite: SqlConnection): Promise<DeviceD
     await sql`pragma journal_mode = wal`.execute(db);
     // "Saved" has to outlast a battery that dies a moment later.
     await sql`pragma synchronous = full`.execute(db);
+    // An erased collection must not linger in the file's free pages.
+    await sql`pragma secure_delete = on`.execute(db);
     await migrate(db);
     return db;
   } catch (error) {

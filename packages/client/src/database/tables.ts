@@ -1,4 +1,4 @@
-import type { CatalogEntry, ListName, Records, TableName } from "@kratje/schemas";
+import type { CatalogEntry, ErrorCode, ListName, Records, TableName } from "@kratje/schemas";
 import type { Generated, Kysely } from "kysely";
 
 export interface DeviceTables extends Records {
@@ -9,7 +9,7 @@ export interface DeviceTables extends Records {
     seq: Generated<number>;
     table_name: TableName;
     record_key: string;
-    rejection: string | null;
+    rejection: ErrorCode | null;
   };
   catalog_cache: CatalogEntry;
   device_state: { key: string; json: string };

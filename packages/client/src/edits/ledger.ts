@@ -4,26 +4,47 @@ import { readBatchesOf, readLedgerOf } from "../queries/records";
 
 type Draft<Entry> = Omit<Entry, "id" | "batch_id" | "at" | "deleted"> & { batch: Batch };
 
-/** Dates each draft after its beer's latest entry, so it is replayed after all that the user saw. */
-async function complete<T extends { batch: Batch }>(edit: Edit, drafts: readonly T[]) {
-  const batches = await readBatchesOf(
+/**
+ * Gives out stamps for these batches, each after the latest entry of its beer, so that a new entry
+ * is replayed after all that the user saw. Entries that are being re-dated don't count as seen.
+ */
+export async function ledgerStamper(
+  edit: Edit,
+  batches: readonly Batch[],
+  redated?: ReadonlySet<string>,
+): Promise<(batchId: string) => string> {
+  const related = await readBatchesOf(
     edit.db,
-    drafts.map((draft) => draft.batch.beer_id),
+    batches.map((batch) => batch.beer_id),
   );
-  const beerOf = new Map(batches.map((batch) => [batch.id, batch.beer_id]));
+  const beerOf = new Map(related.map((batch) => [batch.id, batch.beer_id]));
   const latest = new Map<string | undefined, string>();
-  for (const { batch_id, at } of await readLedgerOf(edit.db, batches)) {
+  for (const { id, batch_id, at } of await readLedgerOf(edit.db, related)) {
     const beerId = beerOf.get(batch_id);
-    if (at > (latest.get(beerId) ?? "")) latest.set(beerId, at);
+    if (!redated?.has(id) && at > (latest.get(beerId) ?? "")) latest.set(beerId, at);
   }
-  return drafts.map(({ batch, ...fields }) => {
-    const at = edit.stamp(latest.get(batch.beer_id));
-    latest.set(batch.beer_id, at);
-    return { ...fields, id: edit.newId(), batch_id: batch.id, at, deleted: false };
-  });
+  return (batchId) => {
+    const at = edit.stamp(latest.get(beerOf.get(batchId)));
+    latest.set(beerOf.get(batchId), at);
+    return at;
+  };
 }
 
-async function saveEntries(edit: Edit, entries: readonly LedgerEntry[]): Promise<void> {
+async function complete<T extends { batch: Batch }>(edit: Edit, drafts: readonly T[]) {
+  const stampFor = await ledgerStamper(
+    edit,
+    drafts.map((draft) => draft.batch),
+  );
+  return drafts.map(({ batch, ...fields }) => ({
+    ...fields,
+    id: edit.newId(),
+    batch_id: batch.id,
+    at: stampFor(batch.id),
+    deleted: false,
+  }));
+}
+
+export async function saveEntries(edit: Edit, entries: readonly LedgerEntry[]): Promise<void> {
   await edit.save(
     "adjustments",
     entries.filter((entry) => "kind" in entry),

@@ -1,0 +1,54 @@
+import { deviceWins, mergeRecord } from "@kratje/rules/merge";
+import { recordKey } from "@kratje/rules/record-key";
+import { type Records, type TableName, TABLES } from "@kratje/schemas";
+import { pullChanges } from "../api/sync-calls";
+import type { Edit } from "../cellar/edit";
+import { anyOf } from "../database/bulk";
+import { sql } from "../database/kysely.cjs";
+import { correctClock } from "./clock";
+import { queueEverything, readQueued } from "./outbox";
+import type { SyncRun } from "./run";
+
+/** Only a queued record can be newer than the server's copy, so only those are compared. */
+async function mergePulled(
+  edit: Edit,
+  table: TableName,
+  pulled: readonly Records[TableName][],
+): Promise<void> {
+  if (pulled.length === 0) return;
+  const merged = new Map(pulled.map((record) => [recordKey(record), record]));
+  const outdated: number[] = [];
+  for (const { seq, record } of await readQueued(
+    edit.db,
+    table,
+    sql`record_key in ${anyOf(merged.keys())}`,
+  )) {
+    const server = merged.get(recordKey(record)) ?? record;
+    merged.set(recordKey(record), mergeRecord(record, server));
+    if (!deviceWins(record, server)) outdated.push(seq);
+  }
+  await edit.store(table, [...merged.values()]);
+  await edit.db.deleteFrom("outbox").where("seq", "in", anyOf(outdated)).execute();
+}
+
+/** Each page is stored together with its cursor, so a pull can stop anywhere and go on later. */
+export async function pull({ cellar, session, deviceTime, onMoved }: SyncRun): Promise<void> {
+  for (let more = true; more;) {
+    const sent = deviceTime();
+    const page = await session.call(pullChanges(cellar.state().cursor));
+    const reading = { sent, received: deviceTime(), serverTime: page.server_time };
+
+    await session.write(async (edit) => {
+      // First, or a wrongly dated change would beat a later one from another device.
+      await correctClock(edit, reading);
+      if (page.reset) await queueEverything(edit);
+      for (const table of TABLES) await mergePulled(edit, table, page.changes[table] ?? []);
+      await edit.remember({
+        cursor: page.cursor,
+        ...(!page.more && { lastPulledAt: page.server_time }),
+      });
+    });
+    onMoved("pulled", Object.values(page.changes).flat().length);
+    more = page.more;
+  }
+}
