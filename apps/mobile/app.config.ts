@@ -5,7 +5,7 @@ const IDENTIFIER = "app.kratje";
 
 const CAMERA_REASON = {
   en: "Kratje uses the camera to scan barcodes and trade codes. It keeps no pictures.",
-  nl: "Kratje gebruikt de camera om barcodes en ruilcodes te scannen. Er worden geen beelden bewaard.",
+  nl: "Kratje gebruikt de camera om streepjescodes en ruilcodes te scannen. Er worden geen beelden bewaard.",
 };
 
 const isDevelopmentBuild = process.env.APP_VARIANT === "development";
@@ -44,6 +44,7 @@ const config: ExpoConfig = {
     // Without an account, the phone's own backup is all that outlives a lost phone.
     allowBackup: true,
     blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
@@ -52,6 +53,8 @@ const config: ExpoConfig = {
   plugins: [
     ["expo-router", { sitemap: false }],
     ["expo-dev-client", { addGeneratedScheme: isDevelopmentBuild }],
+    // Its backup rules would leave the collection out. The token's key never leaves the phone anyway.
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
     ["expo-localization", { supportedLocales: Object.keys(CAMERA_REASON) }],
     [
       "expo-camera",

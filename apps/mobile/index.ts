@@ -1,4 +1,9 @@
 import { phoneServices } from "@/device/phone-services";
 import { startKratje } from "@/start";
 
-startKratje(phoneServices({ sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN }));
+startKratje(
+  phoneServices({
+    apiUrl: process.env.EXPO_PUBLIC_API_URL,
+    sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
+  }),
+);

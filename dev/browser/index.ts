@@ -1,11 +1,15 @@
 // First, or Fast Refresh doesn't work in a browser.
 import "@expo/metro-runtime";
 import { version } from "@kratje/mobile/package.json";
+import { systemClipboard } from "@/device/clipboard";
+import { watchConnection } from "@/device/connection";
 import { openSqlite } from "@/device/sqlite";
 import { startKratje } from "@/start";
 import { installBarcodeDecoder } from "./barcode-decoder";
 import { BrowserFrame } from "./browser-frame";
 import { downloadFile } from "./download-file";
+import { localVault } from "./local-vault";
+import { serverUrl } from "./server-url";
 import { explainSiteSettings } from "./site-settings";
 import { TabViewPager } from "./tab-view-pager";
 import "./styles.css";
@@ -18,6 +22,10 @@ startKratje(
     openDatabase: openSqlite,
     newId: () => crypto.randomUUID(),
     now: () => Date.now(),
+    serverAddress: { baseURL: serverUrl() },
+    vault: localVault,
+    watchConnection,
+    clipboard: systemClipboard,
     Pager: TabViewPager,
     shareFile: downloadFile,
     openSystemSettings: explainSiteSettings,

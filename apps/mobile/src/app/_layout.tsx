@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { CellarOpener } from "@/components/startup/CellarOpener";
 import { CrashScreen } from "@/components/startup/CrashScreen";
 import { Providers } from "@/components/startup/Providers";
+import { AccountProvider } from "@/contexts/account-context";
 import { NoticeProvider } from "@/contexts/notice-context";
 import { OverlayProvider } from "@/contexts/overlay-context";
 
@@ -22,9 +23,11 @@ export default function AppLayout(): ReactNode {
     <Providers>
       <CellarOpener>
         <NoticeProvider>
-          <OverlayProvider>
-            <Stack screenOptions={{ headerShown: false }} />
-          </OverlayProvider>
+          <AccountProvider>
+            <OverlayProvider>
+              <Stack screenOptions={{ headerShown: false }} />
+            </OverlayProvider>
+          </AccountProvider>
         </NoticeProvider>
       </CellarOpener>
     </Providers>

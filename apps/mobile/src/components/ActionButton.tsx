@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Icon, Text, TouchableRipple } from "react-native-paper";
+import { useNoticeable } from "@/hooks/use-noticeable";
 import { useKratjeTheme } from "@/styles/themed";
 
 interface Props {
@@ -8,7 +9,6 @@ interface Props {
   icon?: string;
   tone?: "main" | "side" | "quiet" | "danger";
   disabled?: boolean;
-  /** For work that is slow enough to notice. */
   busy?: boolean;
   /** Shares the width of a `ButtonRow` with its neighbours. */
   grow?: boolean;
@@ -28,12 +28,17 @@ export function ActionButton({
   onPress,
 }: Props): ReactNode {
   const { colors } = useKratjeTheme();
+  const spinning = useNoticeable(busy === true);
   const { ground, edge, ink } = {
     main: { ground: colors.primary, edge: colors.primary, ink: colors.onPrimary },
     side: { ground: CLEAR, edge: colors.primary, ink: colors.primary },
     quiet: { ground: CLEAR, edge: CLEAR, ink: colors.primary },
     danger: { ground: colors.error, edge: colors.error, ink: colors.onError },
-    disabled: { ground: colors.surfaceDisabled, edge: CLEAR, ink: colors.outline },
+    disabled: {
+      ground: tone === "quiet" ? CLEAR : colors.surfaceDisabled,
+      edge: CLEAR,
+      ink: colors.outline,
+    },
   }[disabled ? "disabled" : tone];
 
   return (
@@ -48,7 +53,7 @@ export function ActionButton({
       style={[styles.button, { backgroundColor: ground, borderColor: edge }, grow && styles.grow]}
     >
       <View style={styles.content}>
-        {busy ? (
+        {spinning ? (
           <ActivityIndicator color={ink} aria-hidden />
         ) : (
           icon && <Icon source={icon} size={20} color={ink} />

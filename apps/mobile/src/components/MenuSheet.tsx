@@ -20,7 +20,7 @@ export function MenuSheet({ items, ...sheet }: Props): ReactNode {
     <Sheet {...sheet}>
       <FullWidth>
         {items.map(
-          (item) => item && <Row key={item.title} {...item} onPress={() => choose(item)} />,
+          (item, index) => item && <Row key={index} {...item} onPress={() => choose(item)} />,
         )}
       </FullWidth>
     </Sheet>

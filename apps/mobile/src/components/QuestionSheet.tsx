@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function QuestionSheet({ title, text, yes, no, danger, onYes, onClose }: Props): ReactNode {
-  const { run, failure } = useAttempt();
+  const { run, busy, failure } = useAttempt();
   const agree = () =>
     run(async () => {
       await onYes();
@@ -31,7 +31,7 @@ export function QuestionSheet({ title, text, yes, no, danger, onYes, onClose }: 
       footer={
         <>
           <Problem>{failure}</Problem>
-          <ActionButton label={yes} tone={danger ? "danger" : "main"} onPress={agree} />
+          <ActionButton label={yes} tone={danger ? "danger" : "main"} busy={busy} onPress={agree} />
           <ActionButton label={no} tone="quiet" onPress={onClose} />
         </>
       }

@@ -1,24 +1,17 @@
-import { type ReactNode, useEffect, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
+import { useNoticeable } from "@/hooks/use-noticeable";
 import { useKratjeTheme } from "@/styles/themed";
 
-const UNNOTICED_MS = 200;
-
-/** A spinner that holds back at first, so that a quick read doesn't flash one. */
 export function Waiting(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useKratjeTheme();
-  const [noticed, setNoticed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setNoticed(true), UNNOTICED_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
+  const animating = useNoticeable(true);
   return (
     <ActivityIndicator
       size="large"
-      animating={noticed}
+      animating={animating}
       color={colors.primary}
       aria-label={t("common.loading")}
       style={styles.middle}

@@ -1,3 +1,5 @@
+import type { TokenVault } from "@kratje/client/account/session";
+import type { ServerAddress } from "@kratje/client/api/server";
 import type { SqlConnection } from "@kratje/client/database/connection";
 import type { ComponentType, ReactElement } from "react";
 
@@ -12,6 +14,11 @@ export interface TextFile {
   name: string;
   mimeType: "application/json" | "text/csv";
   text: string;
+}
+
+export interface Clipboard {
+  read(): Promise<string>;
+  write(text: string): Promise<void>;
 }
 
 export interface CrashReporter {
@@ -31,6 +38,11 @@ export interface DeviceServices {
   newId(): string;
   /** The device's own clock, in milliseconds. */
   now(): number;
+  serverAddress: ServerAddress;
+  vault: TokenVault;
+  /** Returns the function that stops watching. */
+  watchConnection(onChange: (online: boolean) => void): () => void;
+  clipboard: Clipboard;
   Pager: ComponentType<PagerProps>;
   shareFile(file: TextFile): Promise<void>;
   openSystemSettings(): Promise<void>;

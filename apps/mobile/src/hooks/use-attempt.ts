@@ -1,12 +1,15 @@
 import { Refusal } from "@kratje/schemas";
-import { useRef, useState } from "react";
+import { useMutation } from "@tanstack/react-query";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useNotify } from "@/contexts/notice-context";
 import { useServices } from "@/contexts/services-context";
 
+type Work = () => Promise<unknown>;
+
 export interface Attempt {
   /** Never rejects. A call made while another is under way is a double tap, and is ignored. */
-  run(work: () => Promise<unknown>): Promise<void>;
+  run(work: Work): Promise<void>;
   busy: boolean;
   /** Why the last run failed, in the user's language. */
   failure: string | null;
@@ -19,35 +22,29 @@ interface Options {
   faultText?: string;
 }
 
+/** Anything that the user sets off and that can fail, on the device or on the server. */
 export function useAttempt({ asNotice, faultText }: Options = {}): Attempt {
   const { t } = useTranslation();
   const { crashes } = useServices();
   const notify = useNotify();
   const underWay = useRef(false);
-  const [busy, setBusy] = useState(false);
-  const [failure, setFailure] = useState<string | null>(null);
+  const { mutateAsync, isPending, error } = useMutation({ mutationFn: (work: Work) => work() });
 
-  function explain(error: unknown): string {
-    if (error instanceof Refusal) return t(`errors.${error.code}`);
-    crashes.report(error);
-    return faultText ?? t("common.notSaved");
-  }
+  const explain = (cause: unknown): string =>
+    cause instanceof Refusal ? t(`errors.${cause.code}`) : (faultText ?? t("common.notSaved"));
 
-  async function run(work: () => Promise<unknown>): Promise<void> {
+  async function run(work: Work): Promise<void> {
     if (underWay.current) return;
     underWay.current = true;
-    setBusy(true);
-    setFailure(null);
     try {
-      await work();
-    } catch (error) {
-      if (asNotice) notify({ text: explain(error) });
-      else setFailure(explain(error));
+      await mutateAsync(work);
+    } catch (cause) {
+      if (!(cause instanceof Refusal)) crashes.report(cause);
+      if (asNotice) notify({ text: explain(cause) });
     } finally {
       underWay.current = false;
-      setBusy(false);
     }
   }
 
-  return { run, busy, failure };
+  return { run, busy: isPending, failure: error && explain(error) };
 }

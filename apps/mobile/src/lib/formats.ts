@@ -16,6 +16,7 @@ export interface Formats {
   money(cents: number, currency: string | null): string;
   /** A calendar day or a stamp, as a date. */
   day(iso: string): string;
+  moment(stamp: string): string;
   /** Values as a form field holds them, which its reader reads back unchanged. */
   typed: {
     decimal(value: number | null): string;
@@ -55,6 +56,7 @@ export function formatsFor(language: Language, region: string | null): Formats {
           })
         : formatted(cents / 100, "amount", { minimumFractionDigits: 2 }),
     day: (iso) => format(parseISO(iso), "PP", { locale }),
+    moment: (stamp) => format(parseISO(stamp), "PPp", { locale }),
     typed: {
       decimal: (value) => (value === null ? "" : withSeparator(String(value))),
       cents: (cents) => (cents === null ? "" : withSeparator((cents / 100).toFixed(2))),

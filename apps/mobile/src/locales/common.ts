@@ -4,6 +4,7 @@ export const common = bilingual({
   en: {
     back: "Back",
     close: "Close",
+    cancel: "Cancel",
     save: "Save",
     edit: "Edit",
     delete: "Delete",
@@ -26,6 +27,7 @@ export const common = bilingual({
   nl: {
     back: "Terug",
     close: "Sluiten",
+    cancel: "Annuleren",
     save: "Opslaan",
     edit: "Bewerken",
     delete: "Verwijderen",

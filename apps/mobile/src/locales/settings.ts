@@ -1,8 +1,8 @@
 import { bilingual } from "./bilingual";
 
 export const more = bilingual({
-  en: { title: "More", settings: "Language, theme and export" },
-  nl: { title: "Meer", settings: "Taal, thema en exporteren" },
+  en: { title: "More", settings: "Account, sync, language, theme and export" },
+  nl: { title: "Meer", settings: "Account, synchronisatie, taal, thema en export" },
 });
 
 export const settings = bilingual({

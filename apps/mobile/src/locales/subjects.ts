@@ -1,3 +1,4 @@
+export * from "./account";
 export * from "./batch";
 export * from "./beer";
 export * from "./bottles";
@@ -8,3 +9,5 @@ export * from "./groups";
 export * from "./lists";
 export * from "./scan";
 export * from "./settings";
+export * from "./sign-in";
+export * from "./sync";

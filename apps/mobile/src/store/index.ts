@@ -2,13 +2,18 @@ import { configureStore } from "@reduxjs/toolkit";
 import { useSelector, useStore } from "react-redux";
 import { deviceSlice } from "./device";
 import { listingSlice } from "./listing";
+import { syncSlice } from "./sync";
 
 // Redux's development checks would walk every beer at every action.
 const skipListing = { ignoredPaths: ["listing"], ignoreActions: true };
 
 export function makeStore() {
   return configureStore({
-    reducer: { device: deviceSlice.reducer, listing: listingSlice.reducer },
+    reducer: {
+      device: deviceSlice.reducer,
+      listing: listingSlice.reducer,
+      sync: syncSlice.reducer,
+    },
     middleware: (defaults) =>
       defaults({ immutableCheck: skipListing, serializableCheck: skipListing }),
   });

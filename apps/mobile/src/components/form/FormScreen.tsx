@@ -3,12 +3,11 @@ import { type NavigationAction, usePreventRemove } from "expo-router/react-navig
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useNotify } from "@/contexts/notice-context";
-import { useOverlays } from "@/contexts/overlay-context";
-import { ActionButton } from "../ActionButton";
 import { Problem } from "../Problem";
 import { QuestionSheet } from "../QuestionSheet";
 import { Screen } from "../Screen";
 import { ScrollBody } from "../ScrollBody";
+import { SubmitButton } from "./SubmitButton";
 import type { Submission } from "./use-entry-form";
 
 interface Props extends PropsWithChildren {
@@ -20,7 +19,6 @@ interface Props extends PropsWithChildren {
 export function FormScreen({ title, submission, children }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { absorbTaps } = useOverlays();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
   // A notice from the previous screen would lie over the fields.
@@ -31,18 +29,13 @@ export function FormScreen({ title, submission, children }: Props): ReactNode {
     submission.isFinished() ? navigation.dispatch(action) : setLeaving(action),
   );
 
-  const save = (): void => {
-    absorbTaps();
-    submission.submit();
-  };
-
   return (
     <Screen
       title={title}
       footer={
         <>
-          <Problem>{submission.invalid ? t("form.checkFields") : submission.failure}</Problem>
-          <ActionButton label={t("common.save")} onPress={save} />
+          {submission.invalid && <Problem>{t("form.checkFields")}</Problem>}
+          <SubmitButton submission={submission} />
         </>
       }
     >

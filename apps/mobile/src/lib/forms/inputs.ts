@@ -26,7 +26,7 @@ export function optional<T>(read: Reader<T>): Input<T | null> {
   return required<T | null>((text) => (tidyText(text) === "" ? { value: null } : read(text)));
 }
 
-function checked<T>(value: unknown, field: z.ZodType<T>, message: string): Verdict<T> {
+export function checked<T>(value: unknown, field: z.ZodType<T>, message: string): Verdict<T> {
   const result = field.safeParse(value);
   return result.success ? { value: result.data } : { message };
 }

@@ -1,0 +1,46 @@
+import { type Account, accountOn } from "@kratje/client/account/account";
+import { type Server, serverAt } from "@kratje/client/api/server";
+import { syncEngine, type SyncEngine } from "@kratje/client/sync/engine";
+import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
+import { useAutomaticSync } from "@/hooks/use-automatic-sync";
+import { useSignOutNotice } from "@/hooks/use-sign-out-notice";
+import { useKratjeStore } from "@/store";
+import { syncStatusChanged } from "@/store/sync";
+import { useCellar } from "./cellar-context";
+import { useServices } from "./services-context";
+import { useProvided } from "./use-provided";
+
+interface Online {
+  /** For calls that need no account. */
+  server: Server;
+  account: Account;
+  engine: SyncEngine;
+}
+
+const AccountContext = createContext<Online | null>(null);
+
+export const useOnline = (): Online => useProvided(AccountContext);
+
+export function AccountProvider({ children }: PropsWithChildren): ReactNode {
+  const { serverAddress, vault, now, crashes } = useServices();
+  const cellar = useCellar();
+  const { dispatch } = useKratjeStore();
+
+  const [online] = useState((): Online => {
+    const server = serverAt(serverAddress);
+    const account = accountOn({ cellar, server, vault });
+    const engine = syncEngine({
+      cellar,
+      account,
+      deviceTime: now,
+      onStatus: (change) => dispatch(syncStatusChanged(change)),
+    });
+    return { server, account, engine };
+  });
+
+  useEffect(() => void online.account.dropStrayToken().catch(crashes.report), [crashes, online]);
+  useAutomaticSync(online.engine);
+  useSignOutNotice();
+
+  return <AccountContext value={online}>{children}</AccountContext>;
+}
