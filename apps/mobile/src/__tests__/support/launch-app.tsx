@@ -1,11 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { join } from "node:path";
 import { openMemorySqlite } from "@kratje/test/support/memory-sqlite";
+import { memoryVault } from "@kratje/test/support/memory-vault";
 import { silentCrashReporter } from "@kratje/test/support/silent-crash-reporter";
-import { act, renderRouter } from "expo-router/testing-library";
+import { renderRouter } from "expo-router/testing-library";
 import { ServicesContext } from "@/contexts/services-context";
 import { NativePager } from "@/device/native-pager";
 import type { DeviceServices } from "@/device/services";
+import { pause } from "./gestures";
 
 const ROUTES = join(__dirname, "../../app");
 
@@ -23,6 +25,13 @@ export async function launchApp({
     openDatabase: async () => database,
     newId: () => randomUUID(),
     now: () => Date.now(),
+    serverAddress: { adapter: () => Promise.reject(new Error("This test has no server.")) },
+    vault: memoryVault(),
+    watchConnection: () => () => undefined,
+    clipboard: {
+      read: jest.fn().mockResolvedValue(""),
+      write: jest.fn().mockResolvedValue(undefined),
+    },
     Pager: NativePager,
     shareFile: jest.fn().mockResolvedValue(undefined),
     openSystemSettings: jest.fn().mockResolvedValue(undefined),
@@ -35,7 +44,6 @@ export async function launchApp({
     initialUrl: url,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
-  // Lets the collection load. renderRouter has turned on fake timers.
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await pause();
   return services;
 }
