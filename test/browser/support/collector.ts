@@ -7,9 +7,11 @@ type Texts = Record<string, string>;
 /** Uses the app as a person does: by what the screen says. */
 export class Collector {
   readonly page: Page;
+  private readonly codeFor: (email: string) => string;
 
-  constructor(page: Page) {
+  constructor(page: Page, codeFor: (email: string) => string) {
     this.page = page;
+    this.codeFor = codeFor;
   }
 
   button(name: string | RegExp): Locator {
@@ -81,6 +83,23 @@ export class Collector {
   async stock(name: string, count: number, texts: Texts = {}): Promise<void> {
     await this.addBeer(name, texts);
     await this.addBatch(count);
+  }
+
+  /** On the sign-in screen: asks for a code, reads the mail and types it. */
+  async enterCode(email: string): Promise<void> {
+    await this.fill({ "E-mail address": email });
+    await this.tap("Send code");
+    await this.field("Code").waitFor();
+    await this.fill({ Code: this.codeFor(email) });
+  }
+
+  /** Restarts the app on Settings, signs up or in, and waits for the first sync. */
+  async signIn(email: string): Promise<void> {
+    await this.page.goto("/settings");
+    await this.tap("Create account");
+    await this.enterCode(email);
+    await expect(this.text("Last synced")).toBeVisible();
+    await expect(this.text("Up to date")).toBeVisible();
   }
 
   /** Restarts the app on Settings, and returns the exported file's text. */
