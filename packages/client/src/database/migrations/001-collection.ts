@@ -85,6 +85,7 @@ export const statements: string[] = [
     bottles integer not null
   ) strict, without rowid`,
   `create index listings_by_name on listings (sort_key, id, list, bottles)`,
+  `create index listings_by_list on listings (list, sort_key, id, bottles)`,
   `create table outbox (
     seq integer primary key autoincrement,
     table_name text not null,
