@@ -1,10 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useCallback, useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
 
 interface Props<T> extends Pick<FlashListProps<T>, "ListHeaderComponent" | "onEndReached"> {
   rows: readonly T[];
+  /** While this stays the same function, a row that did not change is not drawn again. */
   renderRow(row: T): React.ReactElement;
   empty: ReactNode;
   /** The list goes back to its top when this changes. */
@@ -12,6 +13,7 @@ interface Props<T> extends Pick<FlashListProps<T>, "ListHeaderComponent" | "onEn
 }
 
 const UNANCHORED = { disabled: true };
+const idOf = ({ id }: { id: string }): string => id;
 
 /** The app's one list. It draws only the rows in view, however many there are. */
 export function RowList<T extends { id: string }>({
@@ -23,14 +25,15 @@ export function RowList<T extends { id: string }>({
 }: Props<T>): ReactNode {
   const ref = useRef<FlashListRef<T>>(null);
   useEffect(() => ref.current?.scrollToTop({ animated: false }), [subject]);
+  const renderItem = useCallback(({ item }: { item: T }) => renderRow(item), [renderRow]);
 
   if (rows.length === 0) return empty;
   return (
     <FlashList
       ref={ref}
       data={rows}
-      keyExtractor={(row) => row.id}
-      renderItem={({ item }) => renderRow(item)}
+      keyExtractor={idOf}
+      renderItem={renderItem}
       ItemSeparatorComponent={Hairline}
       maintainVisibleContentPosition={UNANCHORED}
       keyboardShouldPersistTaps="handled"

@@ -1,6 +1,7 @@
+import type { ListedBeer } from "@kratje/client/queries/listing";
 import type { ListName } from "@kratje/schemas";
 import { router } from "expo-router";
-import { memo, type ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useKratjeSelector } from "@/store";
@@ -13,6 +14,8 @@ import { BeerRow } from "../beer/BeerRow";
 import { RowList } from "../RowList";
 import { Signpost } from "../Signpost";
 import { Strip } from "../Strip";
+
+const renderBeer = (beer: ListedBeer): ReactElement => <BeerRow beer={beer} />;
 
 export const ListPage = memo(function ListPage({ list }: { list: ListName }): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +36,7 @@ export const ListPage = memo(function ListPage({ list }: { list: ListName }): Re
       )}
       <RowList
         rows={rows}
-        renderRow={(beer) => <BeerRow beer={beer} />}
+        renderRow={renderBeer}
         empty={
           <Signpost icon={LIST_ICONS[list]} colors={colors} title={t("lists.empty")}>
             <ActionButton

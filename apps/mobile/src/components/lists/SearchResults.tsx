@@ -1,6 +1,7 @@
+import type { ListedBeer } from "@kratje/client/queries/listing";
 import type { ListName } from "@kratje/schemas";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useBeerSearch } from "@/hooks/use-beer-search";
@@ -10,6 +11,8 @@ import { BeerRow } from "../beer/BeerRow";
 import { RowList } from "../RowList";
 import { Strip } from "../Strip";
 import { NoMatches } from "./NoMatches";
+
+const renderBeer = (beer: ListedBeer): ReactElement => <BeerRow beer={beer} withList />;
 
 /** `list` is where a beer goes that is added from here. */
 export function SearchResults({ typed, list }: { typed: string; list: ListName }): ReactNode {
@@ -26,7 +29,7 @@ export function SearchResults({ typed, list }: { typed: string; list: ListName }
       <RowList
         rows={search.rows}
         subject={search.query}
-        renderRow={(beer) => <BeerRow beer={beer} withList />}
+        renderRow={renderBeer}
         empty={
           <NoMatches search={search}>
             <ActionButton
