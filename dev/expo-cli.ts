@@ -24,10 +24,14 @@ export async function runExpo(project: string, command: string[]): Promise<strin
 }
 
 /** Starts an Expo command that keeps running, with its output in this terminal. */
-export function spawnExpo(project: string, command: string[]): ChildProcess {
+export function spawnExpo(
+  project: string,
+  command: string[],
+  settings: Record<string, string>,
+): ChildProcess {
   return spawn(process.execPath, [CLI, ...command], {
     cwd: project,
-    env,
+    env: { ...env, ...settings },
     stdio: ["ignore", "inherit", "inherit"],
   });
 }

@@ -1,4 +1,5 @@
 import { connectDatabase } from "@kratje/backend/database";
+import { causeOf } from "@kratje/backend/exit-with";
 import { type RawBuilder, sql } from "kysely";
 import { randomBytes } from "node:crypto";
 
@@ -18,8 +19,13 @@ async function runOn(url: string, statement: RawBuilder<unknown>): Promise<void>
   await statement.execute(db).finally(() => db.destroy());
 }
 
+function explain(error: unknown): never {
+  const advice = "Start it, or set DATABASE_URL=postgres://user:password@host:5432/kratje_dev";
+  throw new Error(`PostgreSQL can't be used (${causeOf(error)}). ${advice}`);
+}
+
 const runOnServer = (statement: RawBuilder<unknown>): Promise<void> =>
-  runOn(siblingUrl("postgres"), statement);
+  runOn(siblingUrl("postgres"), statement).catch(explain);
 
 // A server set up without a locale would default to SQL_ASCII.
 const createDatabase = (name: string): Promise<void> =>
@@ -27,7 +33,7 @@ const createDatabase = (name: string): Promise<void> =>
 
 export async function ensureDevDatabase(): Promise<void> {
   await runOn(DEV_DATABASE_URL, sql`select`).catch(async (error) => {
-    if (error.code !== NO_SUCH_DATABASE) throw error;
+    if (error.code !== NO_SUCH_DATABASE) explain(error);
     const name = decodeURIComponent(new URL(DEV_DATABASE_URL).pathname.slice(1));
     await createDatabase(name);
   });

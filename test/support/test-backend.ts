@@ -2,6 +2,7 @@ import { buildApp } from "@kratje/backend/app";
 import type { Mail } from "@kratje/backend/mail/mailer";
 import type { Api } from "@kratje/backend/routes/api";
 import type { Services } from "@kratje/backend/services";
+import { faultsOnly } from "@kratje/dev/backend/faults-only";
 import { latestCode } from "@kratje/dev/backend/mailed-code";
 import { HOUR_MS } from "@kratje/rules/durations";
 import { RATE_LIMITS, type RateLimits } from "@kratje/rules/rate-limits";
@@ -43,7 +44,7 @@ export function assembleBackend(
   const clock = createTestClock();
   const services: Services = {
     clock,
-    logger: { info: () => undefined, error: (facts, message) => console.error(message, facts) },
+    logger: faultsOnly,
     rateLimits: TEST_LIMITS,
     authSecret: "a secret that only the tests use",
     publicUrl: ORIGIN,

@@ -1,0 +1,6 @@
+import type { Logger } from "@kratje/backend/services";
+
+export const faultsOnly: Logger = {
+  info: () => undefined,
+  error: (facts, message) => console.error(message, facts),
+};
