@@ -7,9 +7,9 @@ type Texts = Record<string, string>;
 /** Uses the app as a person does: by what the screen says. */
 export class Collector {
   readonly page: Page;
-  private readonly codeFor: (email: string) => string;
+  private readonly codeFor?: (email: string) => string;
 
-  constructor(page: Page, codeFor: (email: string) => string) {
+  constructor(page: Page, codeFor?: (email: string) => string) {
     this.page = page;
     this.codeFor = codeFor;
   }
@@ -85,11 +85,16 @@ export class Collector {
     await this.addBatch(count);
   }
 
-  /** On the sign-in screen: asks for a code, reads the mail and types it. */
-  async enterCode(email: string): Promise<void> {
+  async askForCode(email: string): Promise<void> {
     await this.fill({ "E-mail address": email });
     await this.tap("Send code");
     await this.field("Code").waitFor();
+  }
+
+  /** On the sign-in screen: asks for a code, reads the mail and types it. */
+  async enterCode(email: string): Promise<void> {
+    if (!this.codeFor) throw new Error("This collector has no inbox.");
+    await this.askForCode(email);
     await this.fill({ Code: this.codeFor(email) });
   }
 

@@ -33,14 +33,14 @@ async function openApp(page: Page): Promise<void> {
 }
 
 /**
- * Replaces all that the app holds with `collection`, none of it waiting for a push, and reopens the
- * app on the lists. Returns the beers as the lists order them.
+ * Replaces all that the app holds with `collection`, and reopens the app on the lists. "save" also
+ * queues it for a push. Returns the beers as the lists order them.
  */
-export async function seedCollection(page: Page, collection: Collection): Promise<ListedBeer[]> {
+export async function seedCollection(page: Page, collection: Collection, how: "store" | "save" = "store"): Promise<ListedBeer[]> {
   const sqlite = await openMemorySqlite();
   const cellar = await openTestCellar(sqlite);
   await cellar.write(async (edit) => {
-    for (const table of TABLES) await edit.store(table, collection[table]);
+    for (const table of TABLES) await edit[how](table, collection[table]);
   });
   const listing = await cellar.read((db) => readListing(db, { limit: collection.beers.length }));
   const file = Buffer.from(sqlite.toFile()).toString("base64");

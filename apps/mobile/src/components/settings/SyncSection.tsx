@@ -41,7 +41,7 @@ export function SyncSection(): ReactNode {
   return (
     <Section title={t("sync.title")}>
       <RowPanel>
-        <Row {...syncHeadline(status, t)} details={details} />
+        <Row {...syncHeadline(status, lastPulledAt !== null, t)} details={details} />
         {sending && <Progress label={t("sync.running")} done={progress.pushed} total={waiting} />}
         {rejected > 0 && <RejectedRow count={rejected} />}
         <ActionButton
