@@ -1,5 +1,5 @@
 import { RATE_LIMITS } from "@kratje/rules/rate-limits";
-import { pino } from "pino";
+import pino from "pino";
 import { buildApp } from "./app";
 import { connectDatabase } from "./database";
 import { exitWith } from "./exit-with";
@@ -14,7 +14,9 @@ import { postgresStore } from "./store/postgres-store";
 try {
   const settings = readSettings(serverSettings, process.env);
   const db = connectDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
-  const logger = pino({ level: settings.LOG_LEVEL });
+  // Buffered, since a write for each request costs as much as a query. Exiting flushes it.
+  const output = pino.destination({ minLength: 4096, periodicFlush: 200 });
+  const logger = pino({ level: settings.LOG_LEVEL }, output);
   const services: Services = {
     store: postgresStore(db),
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),

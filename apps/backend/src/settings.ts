@@ -10,7 +10,7 @@ const address = (protocol: RegExp, example: string) =>
 
 export const databaseSettings = z.object({
   DATABASE_URL: address(/^postgres(ql)?$/, "postgres://user:password@host/kratje"),
-  DATABASE_POOL_SIZE: wholeNumber(1, 1000).default(10),
+  DATABASE_POOL_SIZE: wholeNumber(1, 1000).default(20),
 });
 
 export const serverSettings = databaseSettings.extend({

@@ -10,7 +10,7 @@ export interface PageSize {
   bytes: number;
 }
 
-export const PULL_PAGE: PageSize = { records: 2000, bytes: 1_000_000 };
+export const PULL_PAGE: PageSize = { records: 2000, bytes: 500_000 };
 
 export function writeCursor({ epoch, revision }: Position): string {
   return `${epoch}.${revision}`;

@@ -1,3 +1,4 @@
+import { inChunks } from "@kratje/rules/arrays";
 import type { PageSize } from "@kratje/rules/cursor";
 import { UNSHARED } from "@kratje/rules/merge";
 import type { FiledRecord, Stored } from "@kratje/rules/stored-records";
@@ -27,6 +28,9 @@ export interface RecordStore {
   /** For all users, and without new revisions, so it goes with a new epoch. */
   unshareAllGroups(): Promise<void>;
 }
+
+/** Keeps a large push from being held in memory a second time, as text. */
+const RECORDS_PER_STATEMENT = 200;
 
 /** One parameter, however long the list is. */
 const anyOf = (values: Keys): RawBuilder<string> => sql`any(${values})`;
@@ -77,7 +81,9 @@ export function recordStore(db: Database): RecordStore {
         .execute();
     },
     async put(userId, records) {
-      await writeRecords(db, userId, records, "overwrite");
+      for (const chunk of inChunks(records, RECORDS_PER_STATEMENT)) {
+        await writeRecords(db, userId, chunk, "overwrite");
+      }
     },
     addNew: (userId, records) => writeRecords(db, userId, records, "skip"),
     async unshareAllGroups() {
