@@ -1,0 +1,109 @@
+import { createThrowawayDatabase } from "@kratje/dev/backend/databases";
+import { openInbox } from "@kratje/dev/backend/inbox";
+import { latestCode } from "@kratje/dev/backend/mailed-code";
+import { buildBackend, startBackendProcess } from "@kratje/test/support/backend-process";
+import { call, overHttp, syncer } from "@kratje/test/support/calls";
+import { newAddress, quickSignIn } from "@kratje/test/support/quick-sign-in";
+import { aBeer } from "@kratje/test/support/wire-samples";
+import { sql } from "kysely";
+import { execFile } from "node:child_process";
+import { promisify } from "node:util";
+import { afterEach, beforeEach, expect, onTestFinished, test, vi } from "vitest";
+import { connectDatabase } from "../database";
+import { postgresStore } from "../store/postgres-store";
+import { untilAQueryWaitsForALock } from "./backend-for-file";
+
+let database, db, store, inbox;
+beforeEach(async () => {
+  [database, inbox] = await Promise.all([createThrowawayDatabase(), openInbox()]);
+  db = connectDatabase(database.url);
+  store = postgresStore(db);
+});
+afterEach(() => Promise.all([db.destroy(), inbox.close()]).then(database.drop));
+
+const changes = { beers: [aBeer({ updated_at: new Date().toISOString() })] };
+
+async function start(settings = {}) {
+  const server = await startBackendProcess({
+    DATABASE_URL: database.url,
+    SMTP_URL: inbox.smtpUrl,
+    PGAPPNAME: "backend",
+    ...settings,
+  });
+  onTestFinished(() => server.stop("SIGKILL"));
+  return { ...server, ...overHttp(server.url) };
+}
+
+/** Does something while a push is stuck behind the user's lock. */
+async function duringAPush(server, disturb) {
+  const account = await quickSignIn(store, Date.now());
+  const { answer } = await store.transaction(async ({ users }) => {
+    await users.lock(account.user_id);
+    const answer = call(server, "POST /sync", { ...account, body: { changes } });
+    await untilAQueryWaitsForALock(db);
+    await disturb();
+    return { answer };
+  });
+  return { account, outcome: (await answer).outcome };
+}
+
+test("two processes start at once on an empty database, and serve one user in turn", async () => {
+  const [one, two] = await Promise.all([start(), start()]);
+  const email = newAddress();
+  await call(one, "POST /auth/request-code", { body: { email } });
+  const body = { email, code: latestCode(inbox.mails, email), sign_up: true };
+  const grant = (await call(two, "POST /auth/verify", { body })).body;
+  await syncer(one, grant).push(changes);
+  expect((await syncer(two, grant).pull()).changes).toEqual(changes);
+});
+
+test("it does not start without a secret or a database, and says why in one line", async () => {
+  await expect(start({ AUTH_SECRET: "" })).rejects.toThrow(
+    /with 1\. .*AUTH_SECRET must be set.*\n$/,
+  );
+  await database.drop();
+  await expect(start()).rejects.toThrow(/with 1\. .*DATABASE_URL can't be used.*\n$/);
+});
+
+test("on SIGTERM it answers the push under way, and then ends", async () => {
+  const server = await start();
+  let exitCode;
+  const { outcome } = await duringAPush(server, async () => {
+    exitCode = server.stop("SIGTERM");
+    await vi.waitUntil(() => server.lastLog().msg === "draining", 30_000);
+  });
+  expect(outcome).toBe("200");
+  expect(await exitCode).toBe(0);
+  expect(server.lastLog().msg).toBe("stopped");
+});
+
+test("it outlives the cutting of its database connections, busy and idle", async () => {
+  const server = await start();
+  const { account, outcome } = await duringAPush(server, async () => {
+    await call(server, "GET /health");
+    await sql`select pg_terminate_backend(pid, 30000) from pg_stat_activity
+      where datname = current_database() and application_name = 'backend'`.execute(db);
+  });
+  expect(outcome).toBe("500 server_error");
+  expect(await syncer(server, account).push(changes)).toEqual([]);
+});
+
+test("it names a mail server or a database that has gone", async () => {
+  const server = await start();
+  await inbox.close();
+  const body = { email: newAddress() };
+  expect((await call(server, "POST /auth/request-code", { body })).outcome).toBe("502 mail_failed");
+  expect((await call(server, "GET /health")).outcome).toBe("200");
+  await database.drop();
+  expect((await call(server, "GET /health")).outcome).toBe("503 server_error");
+});
+
+test("the after-restore command makes a running backend reset its devices", async () => {
+  const device = syncer(await start(), await quickSignIn(store, Date.now()));
+  const { cursor } = await device.pull();
+  const command = `${await buildBackend()}/commands/after-restore.mjs`;
+  await promisify(execFile)(process.execPath, [command], {
+    env: { ...process.env, DATABASE_URL: database.url },
+  });
+  expect((await device.pull(cursor)).reset).toBe(true);
+});
