@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import { type ReactNode, useCallback, useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
+import { WhileInView } from "./WhileInView";
 
 interface Props<T> extends Pick<FlashListProps<T>, "ListHeaderComponent" | "onEndReached"> {
   rows: readonly T[];
@@ -29,17 +30,19 @@ export function RowList<T extends { id: string }>({
 
   if (rows.length === 0) return empty;
   return (
-    <FlashList
-      ref={ref}
-      data={rows}
-      keyExtractor={idOf}
-      renderItem={renderItem}
-      ItemSeparatorComponent={Hairline}
-      maintainVisibleContentPosition={UNANCHORED}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      {...list}
-    />
+    <WhileInView>
+      <FlashList
+        ref={ref}
+        data={rows}
+        keyExtractor={idOf}
+        renderItem={renderItem}
+        ItemSeparatorComponent={Hairline}
+        maintainVisibleContentPosition={UNANCHORED}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        {...list}
+      />
+    </WhileInView>
   );
 }
 
