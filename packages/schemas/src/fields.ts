@@ -34,7 +34,17 @@ export const stampField = z.iso.datetime({ precision: 3 }).regex(/^[1-9]/);
 /** A calendar day, the same in every time zone. */
 export const dayField = z.iso.date().regex(/^[1-9]/);
 export const barcodeField = z.string().regex(/^(\d{8}|\d{13})$/);
-export const abvField = z.number().min(0).max(LIMITS.abv);
+
+// Three decimals come back exactly from every database and file.
+const decimalUpTo = (max: number) =>
+  z
+    .number()
+    .min(0)
+    .max(max)
+    .overwrite((value) => Math.round(value * 1000) / 1000);
+
+export const abvField = decimalUpTo(LIMITS.abv);
+export const ratingField = decimalUpTo(LIMITS.rating);
 export const countField = z.int().min(0).max(LIMITS.count);
 export const quantityField = z.int().min(1).max(LIMITS.count);
 export const sizeField = z.int().min(1).max(LIMITS.sizeMl);

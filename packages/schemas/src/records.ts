@@ -13,6 +13,7 @@ import {
   PLACES,
   priceField,
   quantityField,
+  ratingField,
   sizeField,
   stampField,
   yearField,
@@ -100,7 +101,7 @@ export type LedgerEntry = Consumption | Adjustment;
 export const tastingSchema = z.object({
   id: idField,
   beer_id: idField,
-  rating: orNull(z.number().min(0).max(LIMITS.rating)),
+  rating: orNull(ratingField),
   note: orNull(noteField),
   at: stampField,
   updated_at: stampField,

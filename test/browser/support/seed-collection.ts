@@ -36,7 +36,11 @@ async function openApp(page: Page): Promise<void> {
  * Replaces all that the app holds with `collection`, and reopens the app on the lists. "save" also
  * queues it for a push. Returns the beers as the lists order them.
  */
-export async function seedCollection(page: Page, collection: Collection, how: "store" | "save" = "store"): Promise<ListedBeer[]> {
+export async function seedCollection(
+  page: Page,
+  collection: Collection,
+  how: "store" | "save" = "store",
+): Promise<ListedBeer[]> {
   const sqlite = await openMemorySqlite();
   const cellar = await openTestCellar(sqlite);
   await cellar.write(async (edit) => {

@@ -1,5 +1,5 @@
 import type { Language, Place } from "@kratje/schemas";
-import { replaceRows } from "../database/bulk";
+import { upsertRows } from "../database/bulk";
 import type { DeviceDatabase } from "../database/tables";
 
 /** What goes when the collection parts with its account. */
@@ -50,5 +50,5 @@ export async function readDeviceState(db: DeviceDatabase): Promise<DeviceState> 
 
 export function storeDeviceState(db: DeviceDatabase, state: Partial<DeviceState>): Promise<void> {
   const rows = Object.entries(state).map(([key, value]) => ({ key, json: JSON.stringify(value) }));
-  return replaceRows(db, "device_state", rows);
+  return upsertRows(db, "device_state", rows);
 }

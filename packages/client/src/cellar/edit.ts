@@ -1,7 +1,8 @@
 import { recordKey } from "@kratje/rules/record-key";
 import { nextStamp } from "@kratje/rules/stamps";
 import { RECORD_SCHEMAS, type Records, type TableName } from "@kratje/schemas";
-import { replaceRows } from "../database/bulk";
+import { anyOf, upsertRows } from "../database/bulk";
+import { sql } from "../database/kysely.cjs";
 import type { DeviceDatabase } from "../database/tables";
 import { type DeviceState, storeDeviceState } from "./device-state";
 
@@ -41,7 +42,7 @@ export class Edit {
   /** Writes records as they are, without queueing them for a push. */
   async store<T extends TableName>(table: T, records: readonly Records[T][]): Promise<void> {
     const rows: readonly Records[TableName][] = records;
-    await replaceRows<TableName>(this.db, table, rows);
+    await upsertRows<TableName>(this.db, table, rows);
     for (const record of rows) {
       this.touched.tables.add(table);
       if ("list" in record) this.touched.beerIds.add(record.id);
@@ -52,11 +53,12 @@ export class Edit {
 
   /** Checks the user's records, writes them and queues them for a push. */
   async save<T extends TableName>(table: T, records: readonly Records[T][]): Promise<void> {
+    if (records.length === 0) return;
     const checked = records.map((record) => RECORD_SCHEMAS[table].parse(record) as Records[T]);
     await this.store(table, checked);
-    const marks = checked.map((record) => ({ table_name: table, record_key: recordKey(record) }));
-    await replaceRows(this.db, "outbox", marks);
-    this.queued ||= marks.length > 0;
+    await sql`replace into outbox (table_name, record_key)
+      select ${table}, value from ${anyOf(checked.map(recordKey))}`.execute(this.db);
+    this.queued = true;
   }
 
   /** Saves only the records that really change, so a stale copy never wins by being saved again. */

@@ -3,7 +3,8 @@ import { replayCounts, totalBottles } from "@kratje/rules/counts";
 import { sortKey } from "@kratje/rules/text";
 import { beerShows } from "@kratje/rules/visibility";
 import type { Batch } from "@kratje/schemas";
-import { anyOf, replaceRows } from "../database/bulk";
+import { anyOf, upsertRows } from "../database/bulk";
+import { sql } from "../database/kysely.cjs";
 import type { DeviceDatabase } from "../database/tables";
 import { type ListedBeer, toListedBeer } from "../queries/listing";
 import { readBatchesOf, readById, readLedgerOf } from "../queries/records";
@@ -20,7 +21,11 @@ async function recount(db: DeviceDatabase, beerIds: Set<string>): Promise<Batch[
   const counts = replayCounts(await readLedgerOf(db, cached));
   const batches = cached.map((batch) => ({ ...batch, count: counts.get(batch.id) ?? 0 }));
   const changed = batches.filter((batch, index) => batch.count !== cached[index]?.count);
-  await replaceRows(db, "batches", changed);
+  if (changed.length > 0) {
+    const byId = JSON.stringify(Object.fromEntries(changed.map(({ id, count }) => [id, count])));
+    await sql`update batches set count = recounted.value
+      from json_each(${byId}) as recounted where batches.id = recounted.key`.execute(db);
+  }
   return batches;
 }
 
@@ -53,7 +58,7 @@ export async function settle(
     sort_key,
     bottles,
   }));
-  await replaceRows(db, "listings", listings);
+  await upsertRows(db, "listings", listings);
   if (change.unlisted.length > 0) {
     await db.deleteFrom("listings").where("id", "in", anyOf(change.unlisted)).execute();
   }

@@ -26,11 +26,15 @@ async function migrate(db: DeviceDatabase): Promise<void> {
 export async function openDeviceDatabase(sqlite: SqlConnection): Promise<DeviceDatabase> {
   const db = new Kysely<DeviceTables>({ dialect: deviceDialect(sqlite) });
   try {
+    await sql`pragma page_size = 16384`.execute(db);
     await sql`pragma journal_mode = wal`.execute(db);
     // "Saved" has to outlast a battery that dies a moment later.
     await sql`pragma synchronous = full`.execute(db);
     // An erased collection must not linger in the file's free pages.
     await sql`pragma secure_delete = on`.execute(db);
+    // Room for a large sync or import to touch every index page without going back to the disk.
+    await sql`pragma cache_size = -32000`.execute(db);
+    await sql`pragma temp_store = memory`.execute(db);
     await migrate(db);
     return db;
   } catch (error) {

@@ -18,4 +18,4 @@ export interface DeviceTables extends Records {
 export type DeviceDatabase = Kysely<DeviceTables>;
 
 /** SQLite stores these as 0 and 1. */
-export const BOOLEAN_COLUMNS = ["deleted", "show_amounts"] as const;
+export const BOOLEAN_COLUMNS = ["deleted", "show_amounts"];

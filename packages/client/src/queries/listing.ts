@@ -1,6 +1,7 @@
 import { compareText } from "@kratje/rules/arrays";
 import { searchText } from "@kratje/rules/search";
 import type { Beer, Label, ListName } from "@kratje/schemas";
+import { readRows } from "../database/bulk";
 import type { DeviceDatabase, DeviceTables } from "../database/tables";
 
 type ListingRow = DeviceTables["listings"] & Label & Pick<Beer, "barcode">;
@@ -13,6 +14,8 @@ export interface ListTotal {
   beers: number;
   bottles: number;
 }
+
+const FROM_BEER = ["name", "brewery", "style", "abv", "barcode"] as const;
 
 export function toListedBeer(row: ListingRow): ListedBeer {
   const { id, list, sort_key, bottles, name, brewery, style, abv, barcode } = row;
@@ -33,7 +36,7 @@ export async function readListing(
     .selectFrom("listings")
     .innerJoin("beers", "beers.id", "listings.id")
     .selectAll("listings")
-    .select(["name", "brewery", "style", "abv", "barcode"])
+    .select(FROM_BEER)
     .orderBy("sort_key")
     .orderBy("listings.id")
     .limit(limit);
@@ -43,7 +46,9 @@ export async function readListing(
       eb(eb.refTuple("sort_key", "listings.id"), ">", eb.tuple(after.sort_key, after.id)),
     );
   }
-  return (await query.execute()).map(toListedBeer);
+  return (await readRows(db, ["id", "list", "sort_key", "bottles", ...FROM_BEER], query)).map(
+    toListedBeer,
+  );
 }
 
 export function readListTotals(db: DeviceDatabase): Promise<ListTotal[]> {

@@ -2,24 +2,41 @@ import {
   type Batch,
   type Collection,
   type LedgerEntry,
+  RECORD_SCHEMAS,
   type Records,
   Refusal,
   type TableName,
   TABLES,
 } from "@kratje/schemas";
-import { anyOf } from "../database/bulk";
+import { anyOf, readRows } from "../database/bulk";
+import { sql } from "../database/kysely.cjs";
 import type { DeviceDatabase } from "../database/tables";
 
 type TableWithIds = Exclude<TableName, "group_members">;
 
-export async function readById<T extends TableWithIds>(
+export const fieldsOf = (table: TableName): string[] => Object.keys(RECORD_SCHEMAS[table].shape);
+
+/** The records whose `column` holds one of these ids, tombstones too. */
+export async function readWhere<T extends TableName>(
+  db: DeviceDatabase,
+  table: T,
+  column: "id" | "beer_id" | "batch_id",
+  ids: readonly string[],
+): Promise<Records[T][]> {
+  if (ids.length === 0) return [];
+  return readRows(
+    db,
+    fieldsOf(table),
+    sql<Records[T]>`select * from ${sql.table(table)} where ${sql.ref(column)} in ${anyOf(ids)}`,
+  );
+}
+
+export function readById<T extends TableWithIds>(
   db: DeviceDatabase,
   table: T,
   ids: readonly string[],
 ): Promise<Records[T][]> {
-  if (ids.length === 0) return [];
-  const query = db.selectFrom<TableWithIds>(table).selectAll().where("id", "in", anyOf(ids));
-  return (await query.execute()) as Records[T][];
+  return readWhere(db, table, "id", ids);
 }
 
 export async function readOrRefuse<T extends TableWithIds>(
@@ -33,18 +50,17 @@ export async function readOrRefuse<T extends TableWithIds>(
 }
 
 export function readBatchesOf(db: DeviceDatabase, beerIds: Iterable<string>): Promise<Batch[]> {
-  return db.selectFrom("batches").selectAll().where("beer_id", "in", anyOf(beerIds)).execute();
+  return readWhere(db, "batches", "beer_id", [...beerIds]);
 }
 
 export async function readLedgerOf(
   db: DeviceDatabase,
   batches: readonly Batch[],
 ): Promise<LedgerEntry[]> {
-  if (batches.length === 0) return [];
-  const ids = anyOf(batches.map((batch) => batch.id));
+  const ids = batches.map((batch) => batch.id);
   return [
-    ...(await db.selectFrom("consumptions").selectAll().where("batch_id", "in", ids).execute()),
-    ...(await db.selectFrom("adjustments").selectAll().where("batch_id", "in", ids).execute()),
+    ...(await readWhere(db, "consumptions", "batch_id", ids)),
+    ...(await readWhere(db, "adjustments", "batch_id", ids)),
   ];
 }
 
@@ -52,6 +68,9 @@ export async function readLedgerOf(
 export async function readCollection(db: DeviceDatabase): Promise<Collection> {
   const tables: [TableName, unknown[]][] = [];
   for (const table of TABLES)
-    tables.push([table, await db.selectFrom(table).selectAll().execute()]);
+    tables.push([
+      table,
+      await readRows(db, fieldsOf(table), sql`select * from ${sql.table(table)}`),
+    ]);
   return Object.fromEntries(tables) as Collection;
 }

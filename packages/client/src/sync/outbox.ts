@@ -2,8 +2,10 @@ import { UNSHARED } from "@kratje/rules/merge";
 import { type Records, type TableName, TABLES } from "@kratje/schemas";
 import type { Expression, SqlBool } from "kysely";
 import type { Edit } from "../cellar/edit";
+import { readRows } from "../database/bulk";
 import { sql } from "../database/kysely.cjs";
 import type { DeviceDatabase } from "../database/tables";
+import { fieldsOf } from "../queries/records";
 
 export interface QueueSize {
   waiting: number;
@@ -42,9 +44,10 @@ export async function readQueued(
   condition: Expression<SqlBool>,
 ): Promise<Queued[]> {
   // A cross join makes SQLite start from the outbox, which is usually all but empty.
-  const { rows } = await sql<Records[TableName] & { seq: number }>`
+  const query = sql<Records[TableName] & { seq: number }>`
     select seq, record.* from outbox cross join ${sql.table(table)} as record on ${hasKey(table)}
-    where table_name = ${table} and ${condition}`.execute(db);
+    where table_name = ${table} and ${condition}`;
+  const rows = await readRows(db, ["seq", ...fieldsOf(table)], query);
   return rows.map(({ seq, ...record }) => ({ seq, table, record }));
 }
 

@@ -1,11 +1,11 @@
 import { deviceWins, mergeRecord } from "@kratje/rules/merge";
 import { recordKey } from "@kratje/rules/record-key";
-import { type Records, type TableName, TABLES } from "@kratje/schemas";
+import { type PullAnswer, type Records, type TableName, TABLES } from "@kratje/schemas";
 import { pullChanges } from "../api/sync-calls";
 import type { Edit } from "../cellar/edit";
 import { anyOf } from "../database/bulk";
 import { sql } from "../database/kysely.cjs";
-import { correctClock } from "./clock";
+import { type ClockReading, correctClock } from "./clock";
 import { queueEverything, readQueued } from "./outbox";
 import type { SyncRun } from "./run";
 
@@ -33,10 +33,22 @@ async function mergePulled(
 
 /** Each page is stored together with its cursor, so a pull can stop anywhere and go on later. */
 export async function pull({ cellar, session, deviceTime, onMoved }: SyncRun): Promise<void> {
-  for (let more = true; more;) {
+  function request(since: string | null): Promise<{ page: PullAnswer; reading: ClockReading }> {
     const sent = deviceTime();
-    const page = await session.call(pullChanges(cellar.state().cursor));
-    const reading = { sent, received: deviceTime(), serverTime: page.server_time };
+    const answer = session.call(pullChanges(since)).then((page) => ({
+      page,
+      reading: { sent, received: deviceTime(), serverTime: page.server_time },
+    }));
+    // It may fail while the page before it is still being stored, and is awaited only after that.
+    answer.catch(() => undefined);
+    return answer;
+  }
+
+  let next = request(cellar.state().cursor);
+  for (let more = true; more;) {
+    const { page, reading } = await next;
+    more = page.more;
+    if (more) next = request(page.cursor);
 
     await session.write(async (edit) => {
       // First, or a wrongly dated change would beat a later one from another device.
@@ -49,6 +61,5 @@ export async function pull({ cellar, session, deviceTime, onMoved }: SyncRun): P
       });
     });
     onMoved("pulled", Object.values(page.changes).flat().length);
-    more = page.more;
   }
 }
