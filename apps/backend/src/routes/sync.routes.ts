@@ -38,6 +38,10 @@ export function addSyncRoutes(api: Api, services: Services): void {
       request: takes(pushSchema),
       responses: { 200: gives(pushAnswerSchema, "Stored, except as listed"), ...OR_AN_ERROR },
     }),
-    async (c) => c.json(await push(services, c.get("userId"), c.req.valid("json").changes), 200),
+    async (c) => {
+      // Hono would keep the body's text, up to 10 MB in memory, while the database works.
+      c.req.bodyCache = {};
+      return c.json(await push(services, c.get("userId"), c.req.valid("json").changes), 200);
+    },
   );
 }
