@@ -56,7 +56,7 @@ it("changes nothing and tells nobody when the disk is full, and works again afte
       await addBatch(
         edit,
         await addBeer(edit, beerDetails()),
-        batchDetails({ note: "n".repeat(10_000) }),
+        batchDetails({ note: "€".repeat(10_000) }),
       );
     });
 

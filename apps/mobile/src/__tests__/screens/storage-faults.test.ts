@@ -7,7 +7,7 @@ test("with full storage, a save says that it failed and keeps what was typed", a
   await launchApp({ openDatabase, url: "/beers/new" });
   await sqlite.query("pragma max_page_count = 1", []);
 
-  await fill({ Name: "Orval", Notes: "n".repeat(10_000) });
+  await fill({ Name: "Orval", Notes: "€".repeat(10_000) });
   await tap("Save");
   expect(shows(/That wasn't saved/)).toBe(true);
   expect(field("Name")).toHaveDisplayValue("Orval");
