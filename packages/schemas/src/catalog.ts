@@ -1,12 +1,26 @@
 import { z } from "zod";
-import { barcodeField, idField, stampField } from "./fields";
+import { barcodeField, idField, orNull, stampField } from "./fields";
 import { labelSchema } from "./records";
+
+const versionField = z.int32().min(1);
 
 export const catalogEntrySchema = z.object({
   id: idField,
   barcode: barcodeField,
   ...labelSchema.shape,
-  version: z.int().min(1),
+  version: versionField,
   updated_at: stampField,
 });
 export type CatalogEntry = z.infer<typeof catalogEntrySchema>;
+
+export const catalogMatchesSchema = z.object({ entries: z.array(catalogEntrySchema) });
+export type CatalogMatches = z.infer<typeof catalogMatchesSchema>;
+
+export const submissionSchema = z.object({
+  /** In any form that can be typed. */
+  barcode: z.string().max(40),
+  ...labelSchema.shape,
+  /** The version that this corrects. Null for a new entry. */
+  base_version: orNull(versionField),
+});
+export type CatalogSubmission = z.infer<typeof submissionSchema>;

@@ -22,7 +22,21 @@ export const ERROR_CODES = [
   "too_many_bottles",
   "too_many_records",
 
+  // The catalog and the profile
+  "catalog_conflict",
+  "name_taken",
+  "too_many_contributions",
+
+  // Trades
+  "own_trade",
+  "stock_short",
+  "trade_closed",
+  "trade_expired",
+  "trade_not_accepted",
+  "trade_taken",
+
   // On the device only
+  "batch_not_synced",
   "database_too_new",
   "unreachable",
 ] as const;

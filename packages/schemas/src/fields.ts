@@ -51,5 +51,8 @@ export const sizeField = z.int().min(1).max(LIMITS.sizeMl);
 export const priceField = z.int().min(0).max(LIMITS.priceCents);
 export const currencyField = z.string().regex(/^[A-Z]{3}$/);
 
+/** An invite or trade code as someone typed it. */
+export const typedCodeField = z.string().max(64);
+
 /** The last year is handed in, because only the caller has a clock. */
 export const yearField = (lastYear: number) => z.int().min(LIMITS.firstYear).max(lastYear);

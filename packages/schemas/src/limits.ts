@@ -12,4 +12,8 @@ export const LIMITS = {
   pushBytes: 5_000_000,
   /** How far ahead of the server's clock a pushed stamp may lie. */
   stampAheadMs: 60_000,
+  contributionsPerDay: 500,
+  displayName: { min: 3, max: 20 },
+  /** Batches on each side of a trade. */
+  tradeItems: 100,
 } as const;

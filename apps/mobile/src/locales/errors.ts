@@ -21,6 +21,18 @@ export const errors = bilingual<Record<ErrorCode, string>>({
     too_many_bottles: "A batch holds at most 9,999 bottles.",
     too_many_records: "At most 2,000 changes can be sent at once.",
 
+    catalog_conflict: "Someone else changed this catalog entry first.",
+    name_taken: "Someone already has that name.",
+    too_many_contributions: "You can add at most 500 catalog entries a day.",
+
+    own_trade: "This is your own code. Show it to the other person.",
+    stock_short: "One of you no longer has those bottles. Nothing has moved.",
+    trade_closed: "This trade has already ended.",
+    trade_expired: "Trade expired",
+    trade_not_accepted: "The other side hasn't accepted yet.",
+    trade_taken: "Someone else has already accepted this trade.",
+    batch_not_synced: "A change to these bottles hasn't reached the server. See Sync in Settings.",
+
     database_too_new:
       "It was saved by a newer version of Kratje. Nothing has been erased: update the app to open it.",
     unreachable: "Needs a connection. The server couldn't be reached.",
@@ -44,6 +56,19 @@ export const errors = bilingual<Record<ErrorCode, string>>({
     too_many_beers: "In een collectie passen hoogstens 50.000 bieren.",
     too_many_bottles: "In een partij passen hoogstens 9.999 flessen.",
     too_many_records: "Er kunnen hoogstens 2.000 wijzigingen tegelijk worden verstuurd.",
+
+    catalog_conflict: "Iemand anders heeft dit bier net in de catalogus gewijzigd.",
+    name_taken: "Die naam is al in gebruik.",
+    too_many_contributions: "Je kunt hoogstens 500 bieren per dag aan de catalogus bijdragen.",
+
+    own_trade: "Dit is je eigen code. Laat hem aan de ander zien.",
+    stock_short: "Een van jullie heeft die flessen niet meer. Er is niets geruild.",
+    trade_closed: "Deze ruil is al afgelopen.",
+    trade_expired: "Ruil verlopen",
+    trade_not_accepted: "De ander heeft nog niet geaccepteerd.",
+    trade_taken: "Iemand anders heeft deze ruil al geaccepteerd.",
+    batch_not_synced:
+      "Een wijziging aan deze flessen heeft de server niet bereikt. Kijk bij Synchronisatie in Instellingen.",
 
     database_too_new:
       "Ze is opgeslagen met een nieuwere versie van Kratje. Er is niets gewist: werk de app bij om verder te gaan.",
