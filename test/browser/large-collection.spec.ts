@@ -29,3 +29,24 @@ test("a large collection scrolls to its last row, and search finds a late beer",
   await app.row("Zzz Last Orders").tap();
   await expect(app.heading("Zzz Last Orders")).toBeVisible();
 });
+
+test("a list keeps its place and draws few rows after a visit to a beer", async ({ app, page }) => {
+  const listing = await seedCollection(page, makeCollection(3000, 1));
+  const { name } = listing.filter(({ list }) => list === "stock")[30];
+  const drawn = page.getByRole("button", { includeHidden: true });
+
+  await page.mouse.move(150, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(app.row(name)).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass({ intervals: [0] });
+
+  for (let visit = 0; visit < 3; visit++) {
+    await app.row(name).tap();
+    await app.tap("Add batch", "Save");
+    await expect(app.button("Save")).toBeHidden();
+    await page.goBack();
+    await expect(app.row(name)).toBeInViewport();
+    expect(await drawn.count(), "rows drawn").toBeLessThan(200);
+  }
+});
