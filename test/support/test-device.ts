@@ -1,6 +1,6 @@
 import { type Account, accountOn, type LocalCopy } from "@kratje/client/account/account";
 import type { TokenVault } from "@kratje/client/account/session";
-import { serverAt } from "@kratje/client/api/server";
+import { type Server, serverAt } from "@kratje/client/api/server";
 import type { Cellar } from "@kratje/client/cellar/cellar";
 import type { SqlConnection } from "@kratje/client/database/connection";
 import { readCollection } from "@kratje/client/queries/records";
@@ -27,6 +27,7 @@ export const OFFLINE = (): Promise<never> => Promise.reject(new TypeError("fetch
 /** The app without its screens: the real store, account and sync engine, on SQLite. */
 export class TestDevice {
   cellar!: Cellar;
+  server!: Server;
   account!: Account;
   engine!: SyncEngine;
   status: Partial<SyncStatus> = {};
@@ -72,7 +73,7 @@ export class TestDevice {
       deviceTime,
       onStatus: (change) => Object.assign(this.status, change),
     });
-    Object.assign(this, { cellar, account, engine });
+    Object.assign(this, { cellar, server, account, engine });
   }
 
   async grantFor(email: string): Promise<Grant> {

@@ -10,6 +10,8 @@ export interface ServerCall<Answer> {
   params?: Record<string, string | null>;
   data?: unknown;
   answer: z.ZodType<Answer>;
+  /** Open to guests, and made without saying who asks. */
+  anonymous?: true;
 }
 
 /** Rejects with a `Refusal` for anything but the expected answer. */
@@ -26,7 +28,7 @@ function refusalFor({ response }: AxiosError): Refusal {
 export function serverAt(address: ServerAddress): Server {
   const http = axios.create({ timeout: PATIENCE_MS, ...address });
 
-  return async ({ answer, ...request }, token) => {
+  return async ({ answer, anonymous, ...request }, token) => {
     const headers = token ? { Authorization: `Bearer ${token}` } : {};
     const response = await http.request({ ...request, headers }).catch((error: unknown) => {
       throw isAxiosError(error) ? refusalFor(error) : error;

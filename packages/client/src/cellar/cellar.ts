@@ -8,8 +8,8 @@ import { type ListingChange, settle } from "./settle";
 
 export interface CellarChange extends ListingChange {
   tables: ReadonlySet<TableName>;
-  /** Whether there is something new to push. */
-  queued: boolean;
+  /** Whether there is something new to tell or ask the server. */
+  wantsSync: boolean;
 }
 
 /** The collection on this device. */
@@ -45,7 +45,7 @@ export async function openCellar(sqlite: SqlConnection, sources: Sources): Promi
             return { edit, result, listing: await settle(transaction, edit.touched) };
           });
         state = edit.state;
-        const news = { ...listing, tables: edit.touched.tables, queued: edit.queued };
+        const news = { ...listing, tables: edit.touched.tables, wantsSync: edit.wantsSync };
         for (const listener of listeners) listener(news);
         return result;
       }),

@@ -1,6 +1,16 @@
-import type { Language, Place } from "@kratje/schemas";
+import type { CatalogEntry, CatalogSubmission, ErrorCode, Language, Place } from "@kratje/schemas";
+import type { GroupKey } from "../api/sharing-calls";
 import { upsertRows } from "../database/bulk";
 import type { DeviceDatabase } from "../database/tables";
+
+export interface WaitingSubmission {
+  mine: CatalogSubmission;
+  /** The entry that got there first. The user decides between the two. */
+  theirs?: CatalogEntry | null;
+  refusal?: ErrorCode;
+}
+
+export type JoinedGroup = GroupKey & { name: string };
 
 /** What goes when the collection parts with its account. */
 interface AccountState {
@@ -10,6 +20,10 @@ interface AccountState {
   sessionId: string | null;
   cursor: string | null;
   lastPulledAt: string | null;
+  submissions: WaitingSubmission[];
+  /** The trade whose end the user has not seen yet, and the batches that they give in it. */
+  liveTrade: { code: string; batchIds: string[] } | null;
+  joinedGroups: JoinedGroup[];
 }
 
 export const NO_ACCOUNT: AccountState = {
@@ -17,6 +31,9 @@ export const NO_ACCOUNT: AccountState = {
   sessionId: null,
   cursor: null,
   lastPulledAt: null,
+  submissions: [],
+  liveTrade: null,
+  joinedGroups: [],
 };
 
 /** What this device remembers for itself. None of it is synced or exported. */

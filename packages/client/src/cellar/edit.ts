@@ -23,7 +23,7 @@ export class Edit {
     beerIds: new Set<string>(),
     batchIds: new Set<string>(),
   };
-  queued = false;
+  wantsSync = false;
   state: DeviceState;
   private readonly deviceTime: () => number;
 
@@ -58,7 +58,7 @@ export class Edit {
     await this.store(table, checked);
     await sql`replace into outbox (table_name, record_key)
       select ${table}, value from ${anyOf(checked.map(recordKey))}`.execute(this.db);
-    this.queued = true;
+    this.wantsSync = true;
   }
 
   /** Saves only the records that really change, so a stale copy never wins by being saved again. */

@@ -1,4 +1,4 @@
-import type { Batch } from "@kratje/schemas";
+import type { Adjustment, Batch } from "@kratje/schemas";
 import type { Edit } from "../cellar/edit";
 import { readById, readOrRefuse } from "../queries/records";
 import { logAdjustments, strikeOut } from "./ledger";
@@ -32,6 +32,23 @@ export async function editBatch(
   }
 }
 
+/** Brings back the batches that these entries emptied, with their bottles and their beers. */
+export async function undoRemovals(edit: Edit, removals: readonly Adjustment[]): Promise<void> {
+  const batches = await readById(
+    edit.db,
+    "batches",
+    removals.map((removal) => removal.batch_id),
+  );
+  const beers = await readById(
+    edit.db,
+    "beers",
+    batches.map((batch) => batch.beer_id),
+  );
+  await edit.revise("beers", beers, { deleted: false });
+  await edit.revise("batches", batches, { deleted: false });
+  await strikeOut(edit, removals);
+}
+
 export async function deleteBatches(edit: Edit, ids: readonly string[]): Promise<Undo> {
   const batches = await readById(edit.db, "batches", ids);
   await edit.revise("batches", batches, { deleted: true });
@@ -39,9 +56,5 @@ export async function deleteBatches(edit: Edit, ids: readonly string[]): Promise
     edit,
     batches.map((batch) => ({ batch, kind: "set", quantity: 0, reason: "removed" })),
   );
-
-  return async (later) => {
-    await later.revise("batches", await readById(later.db, "batches", ids), { deleted: false });
-    await strikeOut(later, removals);
-  };
+  return (later) => undoRemovals(later, removals);
 }

@@ -1,5 +1,6 @@
 import { type ErrorCode, Refusal } from "@kratje/schemas";
 import type { Account } from "../account/account";
+import { sendSubmissions } from "../catalog/submissions";
 import type { Cellar } from "../cellar/cellar";
 import { type QueueSize, readQueueSize } from "./outbox";
 import { pull } from "./pull";
@@ -64,6 +65,7 @@ export function syncEngine({ cellar, account, deviceTime, onStatus }: Parts): Sy
     await pull(run);
     const { waiting, rejected } = await reportQueue();
     if (waiting + rejected > 0) await push(run).finally(reportQueue);
+    await sendSubmissions(run);
   }
 
   const sync = coalesced(async () => {

@@ -56,8 +56,8 @@ export function keepInSync(
     plan(delay);
   }
 
-  const unsubscribe = cellar.subscribe(({ queued }) => {
-    if (queued) planForQueue(AFTER_CHANGE_MS);
+  const unsubscribe = cellar.subscribe(({ wantsSync }) => {
+    if (wantsSync) planForQueue(AFTER_CHANGE_MS);
   });
   planForQueue(0);
 
