@@ -28,6 +28,7 @@ startKratje(
     clipboard: systemClipboard,
     Pager: TabViewPager,
     shareFile: downloadFile,
+    shareText: async (text) => prompt("A phone would open its share sheet with:", text),
     openSystemSettings: explainSiteSettings,
     haptics: { tick: () => undefined, success: () => undefined },
     crashes: { report: (error) => console.error("Crash report:", error) },

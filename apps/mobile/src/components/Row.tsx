@@ -10,8 +10,8 @@ export interface RowProps extends PropsWithChildren {
   /** Lines under the title. Empty ones are left out. */
   details?: (string | null | undefined)[];
   icon?: string;
-  /** Makes the row a radio button or a checkbox. */
-  choice?: { role: "radio" | "checkbox"; checked: boolean };
+  /** Makes the row a choice. A switch brings its own picture. */
+  choice?: { role: "radio" | "checkbox" | "switch"; checked: boolean };
   tone?: "faded" | "danger";
   /** A control of its own at the end of the row. The children are part of the row itself. */
   action?: ReactNode;
@@ -35,7 +35,10 @@ export function Row({
 }: RowProps): ReactNode {
   const { colors } = useKratjeTheme();
   const ink = tone && { faded: colors.outline, danger: colors.error }[tone];
-  const lead = choice ? CHOICE_ICONS[choice.role][choice.checked ? "on" : "off"] : icon;
+  const lead =
+    choice && choice.role !== "switch"
+      ? CHOICE_ICONS[choice.role][choice.checked ? "on" : "off"]
+      : icon;
 
   const content = (
     <View style={[styles.content, Boolean(action) && styles.besideAction]}>

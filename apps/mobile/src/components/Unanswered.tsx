@@ -7,14 +7,13 @@ import { Signpost } from "./Signpost";
 import { Waiting } from "./Waiting";
 
 /** Stands in for what the server has not answered yet. */
-export function Unanswered({
-  query: { error, isFetching, refetch },
-}: {
-  query: UseQueryResult;
-}): ReactNode {
+export function Unanswered({ queries }: { queries: UseQueryResult[] }): ReactNode {
   const { t } = useTranslation();
-  if (!error) return <Waiting />;
+  // A query forgets its error while it tries again, and the screen shouldn't flicker with it.
+  const failed = queries.filter((query) => !query.isSuccess && query.errorUpdateCount > 0);
+  if (!failed[0]) return <Waiting />;
 
+  const { error, isFetching } = failed[0];
   const refused = error instanceof Refusal && error.code !== "unreachable";
   return (
     <Signpost
@@ -22,7 +21,11 @@ export function Unanswered({
       title={t("sync.offline")}
       text={refused ? t(`errors.${error.code}`) : t("sync.offlineAdvice")}
     >
-      <ActionButton label={t("common.retry")} busy={isFetching} onPress={() => void refetch()} />
+      <ActionButton
+        label={t("common.retry")}
+        busy={isFetching}
+        onPress={() => failed.forEach((query) => void query.refetch())}
+      />
     </Signpost>
   );
 }

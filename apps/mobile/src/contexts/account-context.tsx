@@ -1,21 +1,16 @@
-import { type Account, accountOn } from "@kratje/client/account/account";
-import { type Server, serverAt } from "@kratje/client/api/server";
-import { syncEngine, type SyncEngine } from "@kratje/client/sync/engine";
+import { accountOn } from "@kratje/client/account/account";
+import type { Online } from "@kratje/client/account/online";
+import { serverAt } from "@kratje/client/api/server";
+import { syncEngine } from "@kratje/client/sync/engine";
 import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
 import { useAutomaticSync } from "@/hooks/use-automatic-sync";
+import { useConflictNotice } from "@/hooks/use-conflict-notice";
 import { useSignOutNotice } from "@/hooks/use-sign-out-notice";
 import { useKratjeStore } from "@/store";
 import { syncStatusChanged } from "@/store/sync";
 import { useCellar } from "./cellar-context";
 import { useServices } from "./services-context";
 import { useProvided } from "./use-provided";
-
-interface Online {
-  /** For calls that need no account. */
-  server: Server;
-  account: Account;
-  engine: SyncEngine;
-}
 
 const AccountContext = createContext<Online | null>(null);
 
@@ -35,12 +30,13 @@ export function AccountProvider({ children }: PropsWithChildren): ReactNode {
       deviceTime: now,
       onStatus: (change) => dispatch(syncStatusChanged(change)),
     });
-    return { server, account, engine };
+    return { cellar, server, account, engine };
   });
 
   useEffect(() => void online.account.dropStrayToken().catch(crashes.report), [crashes, online]);
   useAutomaticSync(online.engine);
   useSignOutNotice();
+  useConflictNotice();
 
   return <AccountContext value={online}>{children}</AccountContext>;
 }

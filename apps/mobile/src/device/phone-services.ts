@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { openSettings } from "expo-linking";
+import { Share } from "react-native";
 import { systemClipboard } from "./clipboard";
 import { watchConnection } from "./connection";
 import { phoneHaptics } from "./haptics";
@@ -29,6 +30,7 @@ export function phoneServices({ apiUrl, sentryDsn }: PhoneSettings): DeviceServi
     clipboard: systemClipboard,
     Pager: NativePager,
     shareFile,
+    shareText: (message) => Share.share({ message }),
     openSystemSettings: openSettings,
     haptics: phoneHaptics,
     crashes: startCrashReporting(sentryDsn, appVersion),

@@ -45,6 +45,7 @@ export interface DeviceServices {
   clipboard: Clipboard;
   Pager: ComponentType<PagerProps>;
   shareFile(file: TextFile): Promise<void>;
+  shareText(text: string): Promise<unknown>;
   openSystemSettings(): Promise<void>;
   haptics: Haptics;
   crashes: CrashReporter;

@@ -8,8 +8,8 @@ import {
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useCellarQuery } from "./use-cellar-query";
 
-export function useBeer(id: string): UseQueryResult<BeerInFull | null> {
-  return useCellarQuery(["beer", id], (db) => readBeer(db, id));
+export function useBeer(id: string | null): UseQueryResult<BeerInFull | null> {
+  return useCellarQuery(["beer", id], async (db) => (id === null ? null : readBeer(db, id)));
 }
 
 export function useGroups(): UseQueryResult<CountedGroup[]> {

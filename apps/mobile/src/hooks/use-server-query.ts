@@ -13,12 +13,12 @@ export function useServerQuery<T>(
   call: ServerCall<T>,
   { enabled = true, ...options }: Options<T> = {},
 ): UseQueryResult<T> {
-  const { account } = useOnline();
+  const { account, server } = useOnline();
   const sessionId = useSessionId();
   return useQuery({
     queryKey: [SERVER_KEY, call.url, call.params, call.data, sessionId],
-    queryFn: () => account.session().call(call),
-    enabled: enabled && sessionId !== null,
+    queryFn: () => (call.anonymous ? server(call) : account.session().call(call)),
+    enabled: enabled && (call.anonymous ?? sessionId !== null),
     refetchOnReconnect: true,
     ...options,
   });

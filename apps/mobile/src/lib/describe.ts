@@ -7,6 +7,21 @@ export function styleAndAbv({ style, abv }: Label, formats: Formats): string {
   return dotted(style, abv !== null && formats.abv(abv));
 }
 
+export function breweryAndStyle(label: Label, formats: Formats): string {
+  return dotted(label.brewery, styleAndAbv(label, formats));
+}
+
+export function wholeLabel(label: Label, formats: Formats): string {
+  return dotted(label.name, breweryAndStyle(label, formats));
+}
+
+export function priceOf(
+  { price_cents, currency }: Pick<Batch, "price_cents" | "currency">,
+  formats: Formats,
+): string | null {
+  return price_cents === null ? null : formats.money(price_cents, currency);
+}
+
 export function sizeAndYear(batch: Pick<Batch, "size_ml" | "year">, formats: Formats): string {
   return dotted(formats.size(batch.size_ml), batch.year);
 }

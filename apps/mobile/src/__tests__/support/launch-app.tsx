@@ -34,6 +34,7 @@ export async function launchApp({
     },
     Pager: NativePager,
     shareFile: jest.fn().mockResolvedValue(undefined),
+    shareText: jest.fn().mockResolvedValue(undefined),
     openSystemSettings: jest.fn().mockResolvedValue(undefined),
     haptics: { tick: jest.fn(), success: jest.fn() },
     crashes: silentCrashReporter,

@@ -2,6 +2,7 @@ import { addGroup } from "@kratje/client/edits/groups";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ActionButton } from "@/components/ActionButton";
 import { FloatingButton } from "@/components/FloatingButton";
 import { GroupList } from "@/components/group/GroupList";
 import { GroupNameSheet } from "@/components/group/GroupNameSheet";
@@ -21,6 +22,14 @@ export default function GroupsRoute(): ReactNode {
     <Screen
       tab
       title={t("groups.title")}
+      actions={
+        <ActionButton
+          tone="quiet"
+          icon="ticket-outline"
+          label={t("joining.title")}
+          onPress={() => router.navigate("/join")}
+        />
+      }
       floating={<FloatingButton label={t("groups.new")} onPress={() => setNaming(true)} />}
     >
       <GroupList onCreate={() => setNaming(true)} />

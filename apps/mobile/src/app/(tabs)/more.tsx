@@ -12,6 +12,12 @@ export default function MoreRoute(): ReactNode {
       <ScrollBody>
         <RowPanel>
           <LinkRow
+            href="/profile"
+            icon="trophy-outline"
+            title={t("profile.title")}
+            details={[t("profile.summary")]}
+          />
+          <LinkRow
             href="/settings"
             icon="cog-outline"
             title={t("settings.title")}

@@ -42,7 +42,7 @@ export function DeleteAccountForm(): ReactNode {
   if (!health.data) {
     return (
       <Screen title={title}>
-        <Unanswered query={health} />
+        <Unanswered queries={[health]} />
       </Screen>
     );
   }

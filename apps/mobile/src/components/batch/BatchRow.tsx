@@ -5,7 +5,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "@/contexts/language-context";
 import { useUndoable } from "@/hooks/use-undoable";
-import { bestBefore, placeAndShelf, sizeAndYear } from "@/lib/describe";
+import { bestBefore, placeAndShelf, priceOf, sizeAndYear } from "@/lib/describe";
 import { dotted } from "@/lib/dotted";
 import { TAKE_OUT_ICON } from "@/styles/icons";
 import { BottleBadge } from "../beer/BottleBadge";
@@ -27,7 +27,7 @@ export function BatchRow({ beer, batch, onTakeOut }: Props): ReactNode {
 
   const title = sizeAndYear(batch, formats);
   const empty = batch.count === 0;
-  const price = batch.price_cents !== null && formats.money(batch.price_cents, batch.currency);
+  const price = priceOf(batch, formats);
   const drinkFrom =
     batch.drink_from && t("batch.drinkFromDay", { day: formats.day(batch.drink_from) });
   const details = [

@@ -6,8 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useFormats } from "@/contexts/language-context";
-import { styleAndAbv } from "@/lib/describe";
-import { dotted } from "@/lib/dotted";
+import { breweryAndStyle } from "@/lib/describe";
 import { TAKE_OUT_ICON } from "@/styles/icons";
 import { SPACE } from "@/styles/theme";
 import { useKratjeTheme } from "@/styles/themed";
@@ -42,7 +41,7 @@ export function BeerBanner({ beer, batches, onTakeOut }: Props): ReactNode {
         <Text variant="headlineMedium" role="heading" selectable>
           {beer.name}
         </Text>
-        <Detail>{dotted(beer.brewery, styleAndAbv(beer, formats))}</Detail>
+        <Detail>{breweryAndStyle(beer, formats)}</Detail>
       </View>
       <ButtonRow>
         <ActionButton

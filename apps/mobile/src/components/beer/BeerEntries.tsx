@@ -1,21 +1,34 @@
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useListSegments } from "@/hooks/use-list-segments";
+import { SubmitSwitch } from "../catalog/SubmitSwitch";
 import { Panel } from "../Panel";
 import { OwnSuggestions } from "./OwnSuggestions";
-import type { BeerFormApi } from "./use-beer-form";
+import type { BeerForm } from "./use-beer-form";
 
 // Autocorrect would "fix" most beer names.
 const PROPER_NAME = { autoCapitalize: "words", autoCorrect: false, autoComplete: "off" } as const;
 
-export function BeerEntries({ form }: { form: BeerFormApi }): ReactNode {
+/** The children come under the name. */
+export function BeerEntries({
+  form,
+  schema,
+  lookup,
+  contributing,
+  setContributing,
+  children,
+}: PropsWithChildren<BeerForm>): ReactNode {
   const { t } = useTranslation();
   const lists = useListSegments();
 
   return (
     <Panel>
       <form.AppField name="name">
-        {({ TextEntry }) => <TextEntry label={t("beer.name")} {...PROPER_NAME} />}
+        {({ TextEntry }) => (
+          <TextEntry label={t("beer.name")} {...PROPER_NAME}>
+            {children}
+          </TextEntry>
+        )}
       </form.AppField>
       {(["brewery", "style"] as const).map((name) => (
         <form.AppField key={name} name={name}>
@@ -32,6 +45,16 @@ export function BeerEntries({ form }: { form: BeerFormApi }): ReactNode {
       <form.AppField name="barcode">
         {({ TextEntry }) => <TextEntry label={t("beer.barcode")} inputMode="numeric" />}
       </form.AppField>
+      <form.Subscribe selector={(state) => state.values}>
+        {(texts) => (
+          <SubmitSwitch
+            lookup={lookup}
+            label={schema.safeParse(texts).data}
+            on={contributing}
+            onChange={setContributing}
+          />
+        )}
+      </form.Subscribe>
       <form.AppField name="list">
         {({ ChoiceEntry }) => <ChoiceEntry label={t("beer.list")} segments={lists} />}
       </form.AppField>

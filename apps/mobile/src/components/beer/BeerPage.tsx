@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import { BatchSections } from "../batch/BatchSections";
 import { TakeOutSheet } from "../batch/TakeOutSheet";
+import { WaitingSubmissions } from "../catalog/WaitingSubmissions";
 import { GroupChoiceSheet } from "../group/GroupChoiceSheet";
 import { IconAction } from "../IconAction";
 import { Panel } from "../Panel";
@@ -36,6 +37,7 @@ export function BeerPage({ beer, batches, groups }: BeerInFull): ReactNode {
       <ScrollBody
         banner={<BeerBanner beer={beer} batches={batches} onTakeOut={() => setTaking({})} />}
       >
+        <WaitingSubmissions barcode={beer.barcode} />
         <BatchSections
           beer={beer}
           batches={batches}

@@ -2,7 +2,6 @@ import { editBeer } from "@kratje/client/edits/beers";
 import type { Beer } from "@kratje/schemas";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useCellar } from "@/contexts/cellar-context";
 import { changedFields } from "@/lib/changed-fields";
 import { goBack } from "@/lib/go-back";
 import { FormScreen } from "../form/FormScreen";
@@ -11,18 +10,16 @@ import { useBeerForm } from "./use-beer-form";
 
 export function EditBeerForm({ beer }: { beer: Beer }): ReactNode {
   const { t } = useTranslation();
-  const cellar = useCellar();
   const [opened] = useState(beer);
-  const { form, submission } = useBeerForm({
+  const beerForm = useBeerForm({
     beer: opened,
-    save: (values) =>
-      cellar.write((edit) => editBeer(edit, beer.id, changedFields(opened, values))),
+    store: (edit, values) => editBeer(edit, beer.id, changedFields(opened, values)),
     onSaved: goBack,
   });
 
   return (
-    <FormScreen title={t("beer.edit")} submission={submission}>
-      <BeerEntries form={form} />
+    <FormScreen title={t("beer.edit")} submission={beerForm.submission}>
+      <BeerEntries {...beerForm} />
     </FormScreen>
   );
 }

@@ -1,28 +1,43 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useGroups } from "@/hooks/use-collection";
+import { dotted } from "@/lib/dotted";
+import { useKratjeSelector } from "@/store";
 import { ActionButton } from "../ActionButton";
 import { LinkRow } from "../LinkRow";
 import { RowList } from "../RowList";
 import { Signpost } from "../Signpost";
 import { Unread } from "../Unread";
 
+/** The user's own groups, then those that others share with them. */
 export function GroupList({ onCreate }: { onCreate(): void }): ReactNode {
   const { t } = useTranslation();
   const groups = useGroups();
+  const joinedGroups = useKratjeSelector((state) => state.device.joinedGroups);
   if (!groups.isSuccess) return <Unread query={groups} />;
+
+  const own = groups.data.map(({ id, name, beers, invite_code, public_slug }) => ({
+    id: `/groups/${id}`,
+    icon: "folder-outline",
+    title: name,
+    details: [
+      dotted(
+        t("common.beers", { count: beers }),
+        (invite_code ?? public_slug) && t("sharing.shared"),
+      ),
+    ],
+  }));
+  const joined = joinedGroups.map(({ kind, key, name }) => ({
+    id: `${kind === "invite" ? "/join" : "/g"}/${key}`,
+    icon: "account-group-outline",
+    title: name,
+    details: [t("joining.sharedWithYou")],
+  }));
 
   return (
     <RowList
-      rows={groups.data}
-      renderRow={(group) => (
-        <LinkRow
-          href={`/groups/${group.id}`}
-          icon="folder-outline"
-          title={group.name}
-          details={[t("common.beers", { count: group.beers })]}
-        />
-      )}
+      rows={[...own, ...joined]}
+      renderRow={({ id, ...row }) => <LinkRow href={id} {...row} />}
       empty={
         <Signpost
           icon="folder-multiple-outline"

@@ -1,10 +1,12 @@
 import { deleteGroup, renameGroup } from "@kratje/client/edits/groups";
 import type { Group } from "@kratje/schemas";
+import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCellar } from "@/contexts/cellar-context";
 import { useUndoable } from "@/hooks/use-undoable";
 import { goBack } from "@/lib/go-back";
+import { IconAction } from "../IconAction";
 import { MenuButton } from "../MenuButton";
 import { GroupNameSheet } from "./GroupNameSheet";
 
@@ -21,6 +23,11 @@ export function GroupMenu({ group }: { group: Group }): ReactNode {
 
   return (
     <>
+      <IconAction
+        icon="share-variant-outline"
+        label={t("sharing.share")}
+        onPress={() => router.navigate(`/groups/${group.id}/share`)}
+      />
       <MenuButton
         label={t("common.moreActions")}
         title={group.name}
@@ -29,7 +36,10 @@ export function GroupMenu({ group }: { group: Group }): ReactNode {
           {
             icon: "delete-outline",
             title: t("groups.delete"),
-            details: [t("groups.beersStay")],
+            details: [
+              t("groups.beersStay"),
+              (group.invite_code ?? group.public_slug) && t("sharing.endsWithGroup"),
+            ],
             tone: "danger",
             onPress: remove,
           },

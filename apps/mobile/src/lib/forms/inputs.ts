@@ -1,6 +1,7 @@
 import { typedBarcodeKey } from "@kratje/rules/barcodes";
 import { type PeriodEdge, readDay } from "@kratje/rules/days";
 import { readCents, readDecimal, readWhole } from "@kratje/rules/numbers";
+import { CODE_LENGTHS, type CodeKind, readShareCode } from "@kratje/rules/share-codes";
 import { tidyNote, tidyText } from "@kratje/rules/text";
 import { dayField, LIMITS, nameField, noteField, priceField } from "@kratje/schemas";
 import type { TFunction } from "i18next";
@@ -73,6 +74,15 @@ export const asDay =
       readDay(text, formats.dayOrder, edge),
       dayField,
       t("form.day", { example: formats.typed.day("2030-12-31") }),
+    );
+
+export const asShareCode =
+  (t: TFunction, kind: CodeKind): Reader<string> =>
+  (text) =>
+    checked(
+      readShareCode(kind, text),
+      z.string(),
+      t("form.shareCode", { length: CODE_LENGTHS[kind] }),
     );
 
 export const asBarcode =

@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Screen } from "../Screen";
+import { Signpost } from "../Signpost";
+import { Unanswered } from "../Unanswered";
+import { OfferReview } from "./OfferReview";
+import { TradeEnding } from "./TradeEnding";
+import { TradeUnderWay } from "./TradeUnderWay";
+import { useTrade } from "./use-trade";
+
+/** `received` says that the user scanned or typed the code, rather than made it. */
+export function TradePage({ code, received }: { code: string; received: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { query, ending } = useTrade(code);
+  const trade = query.data;
+
+  if (ending) return <TradeEnding ending={ending} trade={trade} />;
+  if (!trade || (received && trade.role === "offerer")) {
+    return (
+      <Screen title={t("trade.title")}>
+        {trade ? (
+          <Signpost icon="qrcode-remove" title={t("errors.own_trade")} />
+        ) : (
+          <Unanswered queries={[query]} />
+        )}
+      </Screen>
+    );
+  }
+  const Step = trade.state === "open" && trade.role === "receiver" ? OfferReview : TradeUnderWay;
+  return <Step trade={trade} query={query} />;
+}

@@ -1,0 +1,91 @@
+import { bilingual } from "./bilingual";
+
+export const catalog = bilingual({
+  en: {
+    asking: "Looking in the catalog. You can type ahead.",
+    suggestions: "From the catalog",
+    submit: "Submit to catalog",
+    submitEffect: "Shares the name, brewery, style, ABV and barcode, but not who you are.",
+    says: "The catalog now says: {{label}}",
+    needsBarcode: "With a barcode, you can submit this beer to the catalog.",
+    waiting: "Waiting to go to the catalog",
+    withdraw: "Don't submit {{name}}",
+    conflictNotice:
+      "Someone changed a catalog entry before you. Compare the two on its beer's page or in Profile.",
+    compare: "Compare two versions",
+    changedFirst: "Someone else changed {{name}} in the catalog first.",
+    which: "Which version is right?",
+    ownBeerStays: "Your own beer stays as you saved it.",
+    theirs: "In the catalog",
+    mine: "Your version",
+    keepTheirs: "Keep the catalog's",
+    sendMine: "Submit mine",
+  },
+  nl: {
+    asking: "We zoeken in de catalogus. Je kunt alvast typen.",
+    suggestions: "Uit de catalogus",
+    submit: "Naar de catalogus sturen",
+    submitEffect: "Deelt naam, brouwerij, stijl, alcohol en streepjescode, maar niet wie je bent.",
+    says: "Nu in de catalogus: {{label}}",
+    needsBarcode: "Met een streepjescode kun je dit bier naar de catalogus sturen.",
+    waiting: "Moet nog naar de catalogus",
+    withdraw: "{{name}} toch niet insturen",
+    conflictNotice:
+      "Iemand was je voor in de catalogus. Vergelijk de versies bij het bier of in je Profiel.",
+    compare: "Vergelijk twee versies",
+    changedFirst: "Iemand anders heeft {{name}} net in de catalogus gewijzigd.",
+    which: "Welke versie klopt?",
+    ownBeerStays: "Je eigen bier blijft zoals je het hebt opgeslagen.",
+    theirs: "In de catalogus",
+    mine: "Jouw versie",
+    keepTheirs: "Laat de catalogus zo",
+    sendMine: "Stuur mijn versie in",
+  },
+});
+
+export const profile = bilingual({
+  en: {
+    title: "Profile",
+    summary: "Your Caps and the Wall of Fame",
+    invitation:
+      "Add beers to the shared catalog, earn Caps, and climb the Wall of Fame if you like.",
+    yourCaps: "Your Caps",
+    pending: "Pending",
+    capRule:
+      "A beer that you add to the catalog, or fix, becomes a Cap when nobody corrects it for 30 days.",
+    caps_one: "{{count, number}} Cap",
+    caps_other: "{{count, number}} Caps",
+    optIn: "Show me on the Wall of Fame",
+    optInEffect: "Others see your display name and your Caps, and nothing else.",
+    displayName: "Display name",
+    noName: "None yet",
+    chooseName: "Choose a name",
+    badName: "Use {{min}} to {{max}} visible characters.",
+    wall: "Wall of Fame",
+    you: "{{name}} (you)",
+    emptyWall: "Nobody is on the Wall yet",
+    emptyWallAdvice: "The top spot is yours for the taking.",
+  },
+  nl: {
+    title: "Profiel",
+    summary: "Je Caps en de Wall of Fame",
+    invitation:
+      "Vul de gezamenlijke catalogus aan, verdien Caps en klim als je wilt op de Wall of Fame.",
+    yourCaps: "Je Caps",
+    pending: "In afwachting",
+    capRule:
+      "Een bier dat je aan de catalogus toevoegt of verbetert, levert een Cap op als niemand het 30 dagen lang corrigeert.",
+    caps_one: "{{count, number}} Cap",
+    caps_other: "{{count, number}} Caps",
+    optIn: "Zet mij op de Wall of Fame",
+    optInEffect: "Anderen zien je schermnaam en je Caps, verder niets.",
+    displayName: "Schermnaam",
+    noName: "Nog geen",
+    chooseName: "Kies een naam",
+    badName: "Gebruik {{min}} tot en met {{max}} zichtbare tekens.",
+    wall: "Wall of Fame",
+    you: "{{name}} (jij)",
+    emptyWall: "Er staat nog niemand op",
+    emptyWallAdvice: "De eerste plek ligt voor het oprapen.",
+  },
+});
