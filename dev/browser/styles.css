@@ -47,3 +47,9 @@
   touch-action: pan-y;
   user-select: none;
 }
+
+/* A covered screen keeps its size, as on a phone. With none, a list finds that all its rows fit. */
+#root div[style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}

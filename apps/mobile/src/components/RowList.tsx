@@ -1,7 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useIsFocused } from "expo-router";
-import { Activity, type ReactNode, useCallback, useEffect, useRef } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { type ReactNode, useCallback, useEffect, useRef } from "react";
+import { StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
 import { WhileInView } from "./WhileInView";
 
@@ -28,26 +27,22 @@ export function RowList<T extends { id: string }>({
   const ref = useRef<FlashListRef<T>>(null);
   useEffect(() => ref.current?.scrollToTop({ animated: false }), [subject]);
   const renderItem = useCallback(({ item }: { item: T }) => renderRow(item), [renderRow]);
-  // A browser gives a covered screen no size, so FlashList would find that all its rows fit in view.
-  const measurable = useIsFocused() || Platform.OS !== "web";
 
   if (rows.length === 0) return empty;
   return (
-    <Activity mode={measurable ? "visible" : "hidden"}>
-      <WhileInView>
-        <FlashList
-          ref={ref}
-          data={rows}
-          keyExtractor={idOf}
-          renderItem={renderItem}
-          ItemSeparatorComponent={Hairline}
-          maintainVisibleContentPosition={UNANCHORED}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-          {...list}
-        />
-      </WhileInView>
-    </Activity>
+    <WhileInView>
+      <FlashList
+        ref={ref}
+        data={rows}
+        keyExtractor={idOf}
+        renderItem={renderItem}
+        ItemSeparatorComponent={Hairline}
+        maintainVisibleContentPosition={UNANCHORED}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        {...list}
+      />
+    </WhileInView>
   );
 }
 

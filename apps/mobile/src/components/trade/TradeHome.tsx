@@ -18,7 +18,7 @@ export function TradeHome(): ReactNode {
 
   return (
     <Screen tab title={t("trade.title")}>
-      {health.isError ? (
+      {!health.isSuccess && health.errorUpdateCount > 0 ? (
         <Unanswered queries={[health]} />
       ) : (
         <ScrollBody>
