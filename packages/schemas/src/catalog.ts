@@ -1,5 +1,7 @@
 import { z } from "zod";
+import { errorAnswerSchema } from "./errors";
 import { barcodeField, idField, orNull, stampField } from "./fields";
+import { LIMITS } from "./limits";
 import { labelSchema } from "./records";
 
 const versionField = z.int32().min(1);
@@ -13,6 +15,8 @@ export const catalogEntrySchema = z.object({
 });
 export type CatalogEntry = z.infer<typeof catalogEntrySchema>;
 
+export const catalogQuerySchema = z.object({ q: z.string().max(LIMITS.nameLength) });
+
 export const catalogMatchesSchema = z.object({ entries: z.array(catalogEntrySchema) });
 export type CatalogMatches = z.infer<typeof catalogMatchesSchema>;
 
@@ -24,3 +28,6 @@ export const submissionSchema = z.object({
   base_version: orNull(versionField),
 });
 export type CatalogSubmission = z.infer<typeof submissionSchema>;
+
+/** A refused submission comes with the entry as it now is. */
+export const catalogConflictSchema = errorAnswerSchema.extend({ entry: catalogEntrySchema });

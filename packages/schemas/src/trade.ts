@@ -10,6 +10,7 @@ const picksField = z.array(pickSchema).max(LIMITS.tradeItems);
 
 export const offerSchema = z.object({ items: picksField.min(1) });
 export const acceptanceSchema = z.object({ code: typedCodeField, items: picksField.nullish() });
+export type Acceptance = z.infer<typeof acceptanceSchema>;
 export const cancellationSchema = z.object({ code: typedCodeField.nullish() });
 
 /** What goes over with a bottle. Its price, place and notes stay behind. */
