@@ -2,7 +2,7 @@ import type { CodeStore } from "@kratje/backend/store/codes.store";
 import type { Counter, CounterStore } from "@kratje/backend/store/counters.store";
 import type { SessionStore } from "@kratje/backend/store/sessions.store";
 import type { UserStore } from "@kratje/backend/store/users.store";
-import { type MemoryTables, removeWhere } from "./memory-tables";
+import { changeWhere, type MemoryTables, removeWhere } from "./memory-tables";
 
 function removals(
   rows: Map<string, { expiresAt: number }>,
@@ -13,7 +13,8 @@ function removals(
   };
 }
 
-export function memoryUsers({ users, sessions, records }: MemoryTables): UserStore {
+export function memoryUsers(tables: MemoryTables): UserStore {
+  const { users, sessions, records, profiles, versions, contributions } = tables;
   return {
     add: async (id, email) => void users.set(id, { id, email, revision: 0 }),
     find: async (id) => users.get(id),
@@ -23,6 +24,9 @@ export function memoryUsers({ users, sessions, records }: MemoryTables): UserSto
       users.delete(id);
       removeWhere(sessions, ({ userId }) => userId === id);
       removeWhere(records, ({ userId }) => userId === id);
+      profiles.delete(id);
+      changeWhere(versions, ({ updatedBy }) => updatedBy === id, { updatedBy: null });
+      changeWhere(contributions, ({ userId }) => userId === id, { userId: null });
     },
   };
 }

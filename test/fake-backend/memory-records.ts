@@ -48,6 +48,15 @@ export function memoryRecords({ records, users }: MemoryTables): RecordStore {
       below(userId, table, parentIds).map(({ key }) => key),
     countUndeleted: async (userId, table) =>
       within(userId, table).filter(({ record }) => !record.deleted).length,
+    beerNames: async (userId) =>
+      within(userId, "beers").map(({ record }) => record as Stored["beers"]),
+    async findShared(field, key) {
+      for (const { userId, record } of records.values()) {
+        if ("invite_code" in record && record[field] === key) {
+          return { ownerId: userId, group: record };
+        }
+      }
+    },
     async pageAfter(userId, revision, size) {
       const later = ownedBy(userId).filter((row) => row.revision > revision);
       const page: RevisedRecord[] = [];

@@ -1,16 +1,24 @@
 import type { Queries, Store } from "@kratje/backend/store/store";
 import { memoryCodes, memoryCounters, memorySessions, memoryUsers } from "./memory-accounts";
+import { memoryContributions, memoryProfiles } from "./memory-caps";
+import { memoryCatalog, memoryVersions } from "./memory-catalog";
 import { memoryEpoch, memoryRecords } from "./memory-records";
 import { type MemoryTables, memoryTables } from "./memory-tables";
+import { memoryTrades } from "./memory-trades";
 
 function queriesOn(tables: MemoryTables): Queries {
   return {
+    catalog: memoryCatalog(tables),
     codes: memoryCodes(tables),
+    contributions: memoryContributions(tables),
     counters: memoryCounters(tables),
     epoch: memoryEpoch(tables),
+    profiles: memoryProfiles(tables),
     records: memoryRecords(tables),
     sessions: memorySessions(tables),
+    trades: memoryTrades(tables),
     users: memoryUsers(tables),
+    versions: memoryVersions(tables),
   };
 }
 

@@ -35,6 +35,7 @@ const TEST_LIMITS: RateLimits = {
   ...RATE_LIMITS,
   mailsPerNetwork: PLENTY,
   triesPerNetwork: PLENTY,
+  wrongGuessesPerNetwork: PLENTY,
 };
 
 export function assembleBackend(

@@ -4,9 +4,14 @@ import { neverCached, openToBrowsers } from "./middleware/headers.middleware";
 import { logRequests } from "./middleware/log.middleware";
 import { addAccountRoutes } from "./routes/account.routes";
 import type { Api } from "./routes/api";
+import { addCatalogRoutes } from "./routes/catalog.routes";
 import { addMetaRoutes } from "./routes/meta.routes";
+import { addProfileRoutes } from "./routes/profile.routes";
+import { addPublicPageRoutes } from "./routes/public-page.routes";
+import { addSharingRoutes } from "./routes/sharing.routes";
 import { addSignInRoutes } from "./routes/sign-in.routes";
 import { addSyncRoutes } from "./routes/sync.routes";
+import { addTradeRoutes } from "./routes/trades.routes";
 import type { Services } from "./services";
 
 export function buildApp(services: Services): Api {
@@ -19,6 +24,11 @@ export function buildApp(services: Services): Api {
 
   addSignInRoutes(api, services);
   addSyncRoutes(api, services);
+  addCatalogRoutes(api, services);
+  addProfileRoutes(api, services);
+  addTradeRoutes(api, services);
+  addSharingRoutes(api, services);
+  addPublicPageRoutes(api, services);
   addAccountRoutes(api, services);
   addMetaRoutes(api, services);
   return api;

@@ -1,3 +1,4 @@
+import { withoutParty } from "@kratje/rules/trades/lifecycle";
 import { randomUUID } from "node:crypto";
 import { keyedHash } from "../secrets";
 import type { Services } from "../services";
@@ -19,6 +20,14 @@ export function deleteAccount(services: Services, userId: string): Promise<void>
     await queries.codes.remove(keyedHash(services.authSecret, user.email));
     await allowance(services, "wrongCodesPerAddress", user.email, queries).forget();
     await allowance(services, "mailsPerAddress", user.email, queries).forget();
+
+    // User, then trades, as in accepting and confirming. No new trade can slip in after this.
+    await queries.users.lock(userId);
+    for (const deal of await queries.trades.lockAllOf(userId)) {
+      await queries.trades.replace(withoutParty(deal, userId));
+    }
+    await allowance(services, "contributionsPerUser", userId, queries).forget();
+    await allowance(services, "wrongGuessesPerUser", userId, queries).forget();
     await queries.users.remove(userId);
   });
 }

@@ -1,5 +1,5 @@
 import type { RateLimitName } from "@kratje/rules/rate-limits";
-import { Refusal } from "@kratje/schemas";
+import { type ErrorCode, Refusal } from "@kratje/schemas";
 import { keyedHash } from "../secrets";
 import type { Services } from "../services";
 import type { Counter } from "../store/counters.store";
@@ -8,8 +8,8 @@ import type { Queries } from "../store/store";
 export class LimitReached extends Refusal {
   readonly waitMs: number;
 
-  constructor(waitMs: number) {
-    super("too_many_requests");
+  constructor(waitMs: number, code: ErrorCode = "too_many_requests") {
+    super(code);
     this.waitMs = waitMs;
   }
 }
@@ -30,7 +30,7 @@ export function allowance(
   subject: string,
   { counters }: Queries = services.store,
 ): Allowance {
-  const { times, windowMs } = services.rateLimits[name];
+  const { times, windowMs, code } = services.rateLimits[name];
   const key = keyedHash(services.authSecret, name, subject);
   const now = services.clock.now();
   const add = (count: number): Promise<Counter> =>
@@ -39,11 +39,11 @@ export function allowance(
   return {
     async spend() {
       const counter = await add(1);
-      if (counter.count > times) throw new LimitReached(counter.expiresAt - now);
+      if (counter.count > times) throw new LimitReached(counter.expiresAt - now, code);
     },
     async check() {
       const counter = await counters.findRunning(key, now);
-      if (counter && counter.count >= times) throw new LimitReached(counter.expiresAt - now);
+      if (counter && counter.count >= times) throw new LimitReached(counter.expiresAt - now, code);
     },
     async refund() {
       await add(-1);

@@ -2,8 +2,9 @@ import { groupBy } from "@kratje/rules/arrays";
 import { replayCounts } from "@kratje/rules/counts";
 import { mergePush, withinBeerLimit } from "@kratje/rules/merge-push";
 import type { FiledRecord, Stored } from "@kratje/rules/stored-records";
-import { type Batch, Refusal, type Rejection } from "@kratje/schemas";
+import type { Batch, LedgerEntry, Rejection } from "@kratje/schemas";
 import type { Queries } from "../store/store";
+import { lockUser } from "./lock-user";
 
 async function heldCopies(
   { records }: Queries,
@@ -29,8 +30,8 @@ export async function mergeIntoCollection(
   userId: string,
   incoming: readonly FiledRecord[],
 ): Promise<Rejection[]> {
-  const { users, records } = transaction;
-  if (!(await users.lock(userId))) throw new Refusal("signed_out");
+  const { records } = transaction;
+  await lockUser(transaction, userId);
 
   const merged = mergePush(incoming, await heldCopies(transaction, userId, incoming));
   const { kept, rejected } = merged.some(({ beersAdded }) => beersAdded > 0)
@@ -40,17 +41,25 @@ export async function mergeIntoCollection(
   return rejected;
 }
 
+export async function ledgerOf(
+  { records }: Queries,
+  userId: string,
+  batchIds: readonly string[],
+): Promise<LedgerEntry[]> {
+  return [
+    ...(await records.childrenOf(userId, "consumptions", batchIds)),
+    ...(await records.childrenOf(userId, "adjustments", batchIds)),
+  ];
+}
+
 /** Replays the whole ledger of each batch's beer, because a move ties batches together. */
 export async function withCounts(
-  { records }: Queries,
+  queries: Queries,
   userId: string,
   batches: readonly Stored["batches"][],
 ): Promise<Batch[]> {
   const beerIds = [...new Set(batches.map((batch) => batch.beer_id))];
-  const batchIds = await records.childKeysOf(userId, "batches", beerIds);
-  const counts = replayCounts([
-    ...(await records.childrenOf(userId, "consumptions", batchIds)),
-    ...(await records.childrenOf(userId, "adjustments", batchIds)),
-  ]);
+  const batchIds = await queries.records.childKeysOf(userId, "batches", beerIds);
+  const counts = replayCounts(await ledgerOf(queries, userId, batchIds));
   return batches.map((batch) => ({ ...batch, count: counts.get(batch.id) ?? 0 }));
 }

@@ -1,3 +1,4 @@
+import { TRADE_KEPT_MS } from "@kratje/rules/trades/lifecycle";
 import { randomUUID } from "node:crypto";
 import { describeFault } from "../describe-fault";
 import type { Services } from "../services";
@@ -17,12 +18,17 @@ export async function removeExpired({ store, clock }: Services): Promise<void> {
   for (const subject of [store.codes, store.sessions, store.counters]) {
     await subject.removeExpired(clock.now());
   }
+  await store.trades.removeExpired(clock.now() - TRADE_KEPT_MS);
 }
 
-/** Makes every device sync from scratch, and withdraws share codes that may have been revoked since. */
+/**
+ * Makes every device sync from scratch. Withdraws share codes that may have been revoked since the
+ * backup, and trades that may have been decided.
+ */
 export function recoverFromRestore(store: Store): Promise<void> {
-  return store.transaction(async ({ epoch, records }) => {
+  return store.transaction(async ({ epoch, records, trades }) => {
     await epoch.replace(randomUUID());
     await records.unshareAllGroups();
+    await trades.cancelUndecided();
   });
 }

@@ -1,4 +1,5 @@
 import { Cron } from "croner";
+import { awardAllCaps } from "../controllers/caps.controller";
 import { removeExpired } from "../controllers/upkeep.controller";
 import { describeFault } from "../describe-fault";
 import type { Services } from "../services";
@@ -10,7 +11,10 @@ interface Job {
 }
 
 /** Every process runs every job, so each must be safe to run twice at once. */
-const JOBS: Job[] = [{ name: "remove expired", pattern: "*/10 * * * *", run: removeExpired }];
+const JOBS: Job[] = [
+  { name: "remove expired", pattern: "*/10 * * * *", run: removeExpired },
+  { name: "award Caps", pattern: "* * * * *", run: awardAllCaps },
+];
 
 /** Returns the function that ends the schedule. */
 export function scheduleJobs(services: Services): () => void {

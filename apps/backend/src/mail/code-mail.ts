@@ -1,6 +1,7 @@
 import { MINUTE_MS } from "@kratje/rules/durations";
 import { CODE_LIFE_MS } from "@kratje/rules/sign-in";
-import { type Language, LANGUAGES } from "@kratje/schemas";
+import type { Language } from "@kratje/schemas";
+import { languageOf } from "../language";
 import type { Mail } from "./mailer";
 
 const MINUTES = CODE_LIFE_MS / MINUTE_MS;
@@ -19,11 +20,6 @@ const TEXTS: Record<Language, Record<"subject" | "lead" | "life" | "unasked", st
     unasked: "Niet aangevraagd? Dan kun je deze mail negeren.",
   },
 };
-
-function languageOf(locale?: string | null): Language {
-  const wanted = locale?.toLowerCase().split(/[-_]/)[0];
-  return LANGUAGES.find((language) => language === wanted) ?? "en";
-}
 
 export function codeMail(to: string, code: string, locale?: string | null): Mail {
   const language = languageOf(locale);

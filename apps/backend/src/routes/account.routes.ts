@@ -9,7 +9,7 @@ export function addAccountRoutes(api: Api, services: Services): void {
     createRoute({
       method: "delete",
       path: "/account",
-      summary: "Delete the account, its sessions and its collection",
+      summary: "Delete the account, its sessions, collection and profile",
       security: WITH_TOKEN,
       middleware: signedIn(services),
       responses: { 204: { description: "All of it is gone" }, ...OR_AN_ERROR },

@@ -1,6 +1,6 @@
 import type { OpenAPIHono } from "@hono/zod-openapi";
-import { errorAnswerSchema } from "@kratje/schemas";
-import type { ZodType } from "zod";
+import { errorAnswerSchema, idField } from "@kratje/schemas";
+import { z, type ZodType } from "zod";
 
 /** What the HTTP server knows of a request besides its content. */
 export interface Connection {
@@ -25,5 +25,6 @@ export function gives<T extends ZodType>(
   return { description, content: { "application/json": { schema } } };
 }
 
+export const BY_ID = { params: z.object({ id: idField }) };
 export const OR_AN_ERROR = { default: gives(errorAnswerSchema, "An error, named by its code") };
 export const WITH_TOKEN = [{ token: [] }];

@@ -1,5 +1,7 @@
 import type { HonoRequest } from "hono";
 import ipaddr from "ipaddr.js";
+import type { Caller } from "../controllers/guesses";
+import type { Services } from "../services";
 import type { Connection } from "./api";
 
 interface Call {
@@ -15,4 +17,8 @@ export function networkOf({ env, req }: Call, trustedProxies: number): string {
     (candidate) => candidate && ipaddr.isValid(candidate),
   );
   return text ? ipaddr.process(text).toByteArray().slice(0, 8).join(".") : "unknown";
+}
+
+export function callerOf(call: Call & { get(name: "userId"): string }, services: Services): Caller {
+  return { userId: call.get("userId"), network: networkOf(call, services.trustedProxies) };
 }

@@ -2,14 +2,17 @@ import { inChunks } from "@kratje/rules/arrays";
 import type { PageSize } from "@kratje/rules/cursor";
 import { UNSHARED } from "@kratje/rules/merge";
 import type { FiledRecord, Stored } from "@kratje/rules/stored-records";
-import type { TableName } from "@kratje/schemas";
-import { type RawBuilder, sql } from "kysely";
+import type { Beer, Group, TableName } from "@kratje/schemas";
+import { sql } from "kysely";
 import type { Database } from "../schema/tables";
+import { anyOf } from "./any-of";
 import { writeRecords } from "./write-records";
 
 export interface RevisedRecord extends FiledRecord {
   revision: number;
 }
+
+export type ShareField = "invite_code" | "public_slug";
 
 type Keys = readonly string[];
 
@@ -19,6 +22,13 @@ export interface RecordStore {
   childrenOf<T extends TableName>(userId: string, table: T, parentIds: Keys): Promise<Stored[T][]>;
   childKeysOf(userId: string, table: TableName, parentIds: Keys): Promise<string[]>;
   countUndeleted(userId: string, table: TableName): Promise<number>;
+  /** Of all the user's beers, deleted ones too. */
+  beerNames(userId: string): Promise<Pick<Beer, "id" | "name" | "brewery">[]>;
+  /** Among the groups of all users. */
+  findShared(
+    field: ShareField,
+    key: string,
+  ): Promise<{ ownerId: string; group: Group } | undefined>;
   /** In order of revision. */
   pageAfter(userId: string, revision: number, size: PageSize): Promise<RevisedRecord[]>;
   /** Overwrites without merging. Each key may occur once. */
@@ -31,9 +41,6 @@ export interface RecordStore {
 
 /** Keeps a large push from being held in memory a second time, as text. */
 const RECORDS_PER_STATEMENT = 200;
-
-/** One parameter, however long the list is. */
-const anyOf = (values: Keys): RawBuilder<string> => sql`any(${values})`;
 
 export function recordStore(db: Database): RecordStore {
   const ownedBy = (userId: string) => db.selectFrom("records").where("user_id", "=", userId);
@@ -65,6 +72,22 @@ export function recordStore(db: Database): RecordStore {
         .executeTakeFirstOrThrow();
       return Number(count);
     },
+    beerNames: (userId) =>
+      within(userId, "beers")
+        .select([
+          "key as id",
+          sql<string>`data ->> 'name'`.as("name"),
+          sql<string | null>`data ->> 'brewery'`.as("brewery"),
+        ])
+        .execute(),
+    findShared: (field, key) =>
+      db
+        .selectFrom("records")
+        .select(["user_id as ownerId", "data as group"])
+        .where("table_name", "=", "groups")
+        .where(sql`data ->> ${sql.lit(field)}`, "=", key)
+        .$narrowType<{ group: Group }>()
+        .executeTakeFirst(),
     pageAfter(userId, revision, size) {
       const candidates = ownedBy(userId)
         .where("revision", ">", String(revision))

@@ -13,7 +13,7 @@ export interface UserStore {
   idOf(email: string): Promise<string | undefined>;
   /** Holds the user's row until the transaction ends. False if the user is gone. */
   lock(id: string): Promise<boolean>;
-  /** Takes the user's sessions and records along. */
+  /** Takes the user's sessions, records and profile along, and anonymises their contributions. */
   remove(id: string): Promise<void>;
 }
 

@@ -1,0 +1,80 @@
+import { groupBy } from "@kratje/rules/arrays";
+import { totalBottles } from "@kratje/rules/counts";
+import { appLink } from "@kratje/rules/share-codes";
+import type { SharedBatch } from "@kratje/rules/shared-view";
+import type { Language, ListName, SharedBeer, SharedView } from "@kratje/schemas";
+import { clsx } from "clsx";
+import { html } from "hono/html";
+import { layout, type Markup } from "./layout";
+import { type Wording, wordingIn } from "./wording";
+
+const inOneLine = (...parts: (string | number | false | null)[]): string =>
+  parts.filter(Boolean).join(" · ");
+
+/** As in the app, only Stock has a total. */
+const bottlesOf = (beers: readonly SharedBeer[]): number =>
+  totalBottles(beers.flatMap(({ list, batches = [] }) => (list === "stock" ? batches : [])));
+
+function tally(beers: readonly SharedBeer[], say: Wording): string {
+  const bottles = bottlesOf(beers);
+  return inOneLine(
+    say.counted(beers.length, say.beers),
+    bottles > 0 && say.counted(bottles, say.bottles),
+  );
+}
+
+function batchLine(batch: SharedBatch, say: Wording): Markup {
+  const { count, size_ml, year, price_cents, currency } = batch;
+  const price = price_cents !== null && `${say.price(price_cents, currency)} ${say.perBottle}`;
+  const line = inOneLine(`${say.number(count)} × ${say.number(size_ml)} ml`, year, price);
+  return html`<p class="batch">${line}</p>`;
+}
+
+function beerRow(beer: SharedBeer, say: Wording): Markup {
+  const { name, brewery, style, abv, batches = [] } = beer;
+  const details = [brewery, inOneLine(style, abv !== null && say.strength(abv))].filter(Boolean);
+  const bottles = bottlesOf([beer]);
+  return html`<li class="${clsx("beer", { counted: bottles > 0 })}">
+    <div>
+      <h3>${name}</h3>
+      ${details.map((line) => html`<p>${line}</p>`)}
+      ${batches.map((batch) => batchLine(batch, say))}
+    </div>
+    ${bottles > 0 && html`<span class="total">${say.counted(bottles, say.bottles)}</span>`}
+  </li>`;
+}
+
+function listSection(list: ListName, beers: readonly SharedBeer[], say: Wording): Markup {
+  return html`<section class="${clsx("card", "list", list)}">
+    <header>
+      <h2>${say.lists[list]}</h2>
+      <p>${tally(beers, say)}</p>
+    </header>
+    <ul class="${clsx({ columns: beers.length > 1 })}">
+      ${beers.map((beer) => beerRow(beer, say))}
+    </ul>
+  </section>`;
+}
+
+function emptyNotice({ empty: [title, advice] }: Wording): Markup {
+  return html`<div class="card notice">
+    <h2>${title}</h2>
+    <p>${advice}</p>
+  </div>`;
+}
+
+export function groupPage({ name, beers }: SharedView, slug: string, language: Language): Markup {
+  const say = wordingIn(language);
+  const lists = groupBy(beers, ({ list }) => list);
+  const sections = Array.from(lists, ([list, onList]) => listSection(list, onList, say));
+  const content = html`<div class="heading">
+      <div>
+        <p class="eyebrow">${say.sharedGroup}</p>
+        <h1>${name}</h1>
+        ${lists.size > 1 && html`<p>${tally(beers, say)}</p>`}
+      </div>
+      <a class="button" href="${appLink("link", slug)}">${say.openInApp}</a>
+    </div>
+    ${sections.length > 0 ? sections : emptyNotice(say)}`;
+  return layout(language, name, content);
+}

@@ -1,0 +1,18 @@
+import type { TradeStore } from "@kratje/backend/store/trades.store";
+import { isParty, isUndecided } from "@kratje/rules/trades/lifecycle";
+import { changeWhere, type MemoryTables, removeWhere } from "./memory-tables";
+
+export function memoryTrades({ trades }: MemoryTables): TradeStore {
+  const put: TradeStore["add"] = async (deal) => void trades.set(deal.id, deal);
+  const find: TradeStore["find"] = async (id) => trades.get(id);
+  return {
+    add: put,
+    replace: put,
+    find,
+    lock: find,
+    findByCode: async (code) => [...trades.values()].find((deal) => deal.code === code),
+    lockAllOf: async (userId) => [...trades.values()].filter((deal) => isParty(deal, userId)),
+    cancelUndecided: async () => void changeWhere(trades, isUndecided, { state: "cancelled" }),
+    removeExpired: async (by) => removeWhere(trades, ({ expiresAt }) => expiresAt <= by),
+  };
+}
