@@ -29,6 +29,9 @@ test("the log tells of requests and faults, but holds no address, code, token, s
   const device = syncer(backend, account);
   const beers = [aBeer({ name: "Secret Stout" })];
   await call(backend, "GET /g/secret-slug?secret-query");
+  await call(backend, "GET /trades/secret-code", account);
+  await call(backend, "GET /catalog?q=secret-search", account);
+  await call(backend, "POST /groups/join", { ...account, body: { code: "secret-invite" } });
 
   // This makes PostgreSQL quote the beer's name in its error.
   await sql`alter table records add constraint trap check ((data ->> 'name')::int > 0) not valid`.execute(
@@ -63,11 +66,13 @@ test("the database holds no code or token, and no address without an account", a
 
 test("deleting an account leaves no row of it in any table", async () => {
   const rows = async () => (await dumpDatabase(backend.db)).replace(/^(counters [^,]+).*/gm, "$1");
-  await signUp();
+  await call(backend, "GET /trades/wrong", await signUp());
   const before = await rows();
 
   const account = await signUp();
   await syncer(backend, account).push(aCollection());
+  await call(backend, "PATCH /profile", { ...account, body: { display_name: "Leaver" } });
+  await call(backend, "GET /trades/wrong", account);
   await call(backend, "POST /auth/verify", { body: account });
   await askCode(account.email);
   expect(await rows()).toContain(account.email);
