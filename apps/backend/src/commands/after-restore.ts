@@ -1,16 +1,8 @@
 import { recoverFromRestore } from "../controllers/upkeep.controller";
-import { connectDatabase } from "../database";
-import { exitWith } from "../exit-with";
-import { migrate } from "../migrations";
-import { databaseSettings, readSettings } from "../settings";
-import { postgresStore } from "../store/postgres-store";
+import { runCommand } from "../run-command";
 
-try {
-  const db = connectDatabase(readSettings(databaseSettings, process.env).DATABASE_URL);
-  await migrate(db);
-  await recoverFromRestore(postgresStore(db));
-  await db.destroy();
-  console.log("Every device will sync from scratch. Invite codes and public links are cleared.");
-} catch (error) {
-  exitWith("The restore was not finished", error);
-}
+await runCommand("The restore was not finished", async (store) => {
+  await recoverFromRestore(store);
+  console.log("Every device will sync from scratch.");
+  console.log("Invite codes and public links are cleared, and trades under way are cancelled.");
+});

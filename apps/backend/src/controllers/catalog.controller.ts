@@ -8,10 +8,17 @@ export function closestEntry(key: string, found: CatalogEntry[]): CatalogEntry |
   return found.find(({ barcode }) => barcode === key) ?? found[0];
 }
 
-export async function lookUpEntry({ catalog }: Store, barcode: string): Promise<CatalogEntry> {
+export async function findEntry(
+  { catalog }: Store,
+  barcode: string,
+): Promise<CatalogEntry | undefined> {
   const typed = typedBarcodeKey(barcode);
-  const entry =
-    "key" in typed && closestEntry(typed.key, await catalog.find(lookupKeys(typed.key)));
+  if ("problem" in typed) return undefined;
+  return closestEntry(typed.key, await catalog.find(lookupKeys(typed.key)));
+}
+
+export async function lookUpEntry(store: Store, barcode: string): Promise<CatalogEntry> {
+  const entry = await findEntry(store, barcode);
   if (!entry) throw new Refusal("not_found");
   return entry;
 }

@@ -3,10 +3,15 @@ import { openInbox } from "@kratje/dev/backend/inbox";
 import { latestCode } from "@kratje/dev/backend/mailed-code";
 import { buildBackend, startBackendProcess } from "@kratje/test/support/backend-process";
 import { call, overHttp, syncer } from "@kratje/test/support/calls";
+import { aProduct } from "@kratje/test/support/products";
 import { newAddress, quickSignIn } from "@kratje/test/support/quick-sign-in";
 import { aBeer } from "@kratje/test/support/wire-samples";
+import iconv from "iconv-lite";
 import { sql } from "kysely";
 import { execFile } from "node:child_process";
+import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { promisify } from "node:util";
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from "vitest";
 import { connectDatabase } from "../database";
@@ -32,6 +37,12 @@ async function start(settings = {}) {
   });
   onTestFinished(() => server.stop("SIGKILL"));
   return { ...server, ...overHttp(server.url) };
+}
+
+async function operate(command, ...args) {
+  const script = `${await buildBackend()}/commands/${command}.mjs`;
+  const env = { ...process.env, DATABASE_URL: database.url };
+  return (await promisify(execFile)(process.execPath, [script, ...args], { env })).stdout;
 }
 
 /** Does something while a push is stuck behind the user's lock. */
@@ -101,9 +112,38 @@ test("it names a mail server or a database that has gone", async () => {
 test("the after-restore command makes a running backend reset its devices", async () => {
   const device = syncer(await start(), await quickSignIn(store, Date.now()));
   const { cursor } = await device.pull();
-  const command = `${await buildBackend()}/commands/after-restore.mjs`;
-  await promisify(execFile)(process.execPath, [command], {
-    env: { ...process.env, DATABASE_URL: database.url },
-  });
+  await operate("after-restore");
   expect((await device.pull(cursor)).reset).toBe(true);
+});
+
+test.each(["utf-8", "utf-16le", "windows-1252"])(
+  "the load command fills a new database from a file in %s, and reports its invalid rows",
+  async (encoding) => {
+    const folder = await mkdtemp(join(tmpdir(), "kratje-catalog-"));
+    onTestFinished(() => rm(folder, { recursive: true }));
+    const file = join(folder, "barcodes.csv");
+    const text = "barcode;name\r\n01810622;Cœur d’Été\r\n123;Short\r\n";
+    await writeFile(file, iconv.encode(text, encoding, { addBOM: true }));
+
+    expect(await operate("catalog-load", file)).toBe(
+      "Row 3, barcode: Not 8, 12 or 13 digits long\n1 added, 0 already in the catalog, 1 invalid.\n",
+    );
+    expect(await store.catalog.find(["01810622"])).toMatchObject([{ name: "Cœur d’Été" }]);
+  },
+);
+
+test("the revert command names an entry's author, and takes an account by id or address", async () => {
+  const server = await start();
+  const account = await quickSignIn(store, Date.now());
+  const body = aProduct();
+  for (const args of [
+    ["--barcode", body.barcode],
+    ["--account", account.user_id],
+    ["--account", account.email.toUpperCase()],
+  ]) {
+    await call(server, "POST /catalog", { ...account, body });
+    expect(await operate("catalog-revert", ...args)).toContain(`by ${account.user_id} is removed`);
+  }
+  await expect(operate("catalog-revert", "--account", "nobody")).rejects.toThrow("no such account");
+  await expect(operate("catalog-revert")).rejects.toThrow("Usage");
 });

@@ -1,5 +1,5 @@
 import type { CatalogEntry } from "@kratje/schemas";
-import type { Contribution } from "../caps";
+import { CAP_AFTER_MS, type Contribution } from "../caps";
 
 export interface CatalogVersion {
   entry: CatalogEntry;
@@ -9,25 +9,44 @@ export interface CatalogVersion {
   standing: boolean;
 }
 
-/** Chooses the versions to undo among an entry's standing ones, which come newest first. */
-export type UndoChoice = (standing: readonly CatalogVersion[]) => CatalogVersion[];
-
-/** The newest version, and those that its author made straight before it. */
-export const latestContribution: UndoChoice = (standing) => {
-  const author = standing[0]?.updatedBy;
-  if (!author) return standing.slice(0, 1);
-  const byAnother = standing.findIndex(({ updatedBy }) => updatedBy !== author);
-  return standing.slice(0, byAnother < 0 ? undefined : byAnother);
-};
-
-export function everythingBy(userId: string): UndoChoice {
-  return (standing) => standing.filter(({ updatedBy }) => updatedBy === userId);
+/** An entry's standing versions, split in two. Each part is newest first. */
+export interface Revert {
+  undone: CatalogVersion[];
+  kept: CatalogVersion[];
 }
 
-/** The contribution that a version belongs to, among an entry's, which come newest first. */
-export function contributionBehind(
-  { entry, updatedBy }: CatalogVersion,
+export type RevertChoice = (standing: CatalogVersion[]) => Revert;
+
+/** Undoes the newest version, and those that its author made straight before it. */
+export const latestContribution: RevertChoice = (standing) => {
+  const author = standing[0]?.updatedBy;
+  let end = 1;
+  while (author && standing[end]?.updatedBy === author) end++;
+  return { undone: standing.slice(0, end), kept: standing.slice(end) };
+};
+
+export function everythingBy(userId: string): RevertChoice {
+  return (standing) => ({
+    undone: standing.filter(({ updatedBy }) => updatedBy === userId),
+    kept: standing.filter(({ updatedBy }) => updatedBy !== userId),
+  });
+}
+
+/**
+ * The contributions, of an entry's newest first, that a revert changes. One that is undone within
+ * its 30 days earns no Cap. One whose version comes back was corrected wrongly, and counts again.
+ */
+export function contributionsAfter(
+  { undone, kept }: Revert,
   contributions: readonly Contribution[],
-): Contribution | undefined {
-  return updatedBy ? contributions.find(({ version }) => version <= entry.version) : undefined;
+  now: number,
+): Contribution[] {
+  const among = (versions: CatalogVersion[]): Contribution[] =>
+    contributions.filter(({ version }) => versions.some(({ entry }) => entry.version === version));
+
+  const lost = among(undone)
+    .filter(({ status, createdAt }) => status === "pending" && createdAt > now - CAP_AFTER_MS)
+    .map((contribution): Contribution => ({ ...contribution, status: "superseded" }));
+  const [back] = among(kept);
+  return back?.status === "superseded" ? [...lost, { ...back, status: "pending" }] : lost;
 }

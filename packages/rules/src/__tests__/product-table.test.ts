@@ -1,0 +1,49 @@
+import { expect, test } from "vitest";
+import { readProductTable } from "../catalog/product-table";
+
+const PALE = { barcode: "0083783000085", name: "Pale, Ale", brewery: null, style: null, abv: 5.6 };
+
+test.each([
+  ["commas", 'barcode,name,abv\n083783000085,"Pale, Ale",5.6\n'],
+  [
+    "semicolons, in Dutch",
+    "sep=;\r\nAlcohol %;Naam;EAN\r\n5,6%;Pale, Ale;0 83783 00008 5\r\n;;\r\n",
+  ],
+  ["tabs, among other columns", "\ncode\tx\tProduct_Name\tABV\n0083783000085\t\t Pale,  Ale\t5.6"],
+])("reads a table with %s", (_, text) => {
+  expect(readProductTable(text)).toEqual({ products: [PALE], problems: [] });
+});
+
+test("a quote in tab-separated text swallows no rows", () => {
+  const { products } = readProductTable('barcode\tname\n083783000085\t"Old" Ale\n01810622\tLager');
+  expect(products.map(({ name }) => name)).toEqual(['"Old" Ale', "Lager"]);
+});
+
+test("reports each invalid row by its number, and keeps the others", () => {
+  const { products, problems } = readProductTable(
+    [
+      "barcode,name,abv",
+      '01810622,"Two\nlines",',
+      "",
+      "083783000086,Check digit,5",
+      "8.3783E+10,Spoilt by a spreadsheet,5",
+      "083783000085, ,5",
+      "083783000085,Spirit,96",
+      "083783000085,Vague,strong",
+      "083783000085,Decimal comma,5,6",
+      "018200001062,The first in its long form,5",
+    ].join("\n"),
+  );
+  expect(products).toMatchObject([{ name: "Two lines", abv: null }]);
+  expect(problems.map(({ row, field }) => `${row} ${field}`).join(", ")).toBe(
+    "4 barcode, 5 barcode, 6 name, 7 abv, 8 abv, 9 cells, 10 barcode",
+  );
+});
+
+test.each([
+  ["", 'no column named "barcode"'],
+  ["barcode,brewery\n01810622,Busch", 'no column named "name"'],
+  ['barcode,name\n01810622,"Lager\n083783000085,Ale', "Row 2 has a stray quotation mark"],
+])("refuses %j as a whole", (text, cause) => {
+  expect(() => readProductTable(text)).toThrow(cause);
+});

@@ -1,0 +1,97 @@
+import { submissionSchema } from "@kratje/schemas";
+import Papa from "papaparse";
+import { lookupKeys } from "../barcodes";
+import { readDecimal } from "../numbers";
+import { foldedWords, tidyText } from "../text";
+import { type FieldProblem, type Product, screenProduct } from "./product";
+
+type Field = keyof Product;
+
+export interface RowProblem extends FieldProblem {
+  /** As a spreadsheet numbers it. */
+  row: number;
+}
+
+export interface ProductTable {
+  products: Product[];
+  problems: RowProblem[];
+}
+
+/** In order of preference, without case or punctuation. */
+const HEADINGS: Record<Field, string[]> = {
+  barcode: ["barcode", "ean", "ean13", "gtin", "upc", "streepjescode", "code"],
+  name: ["name", "beername", "productname", "beer", "naam", "bier"],
+  brewery: ["brewery", "breweryname", "brouwerij", "brand", "brands"],
+  style: ["style", "beerstyle", "stijl"],
+  abv: ["abv", "alcohol", "alcohol100g", "alcoholpercentage"],
+};
+
+function splitIntoRows(text: string): string[][] {
+  // The headings alone settle the delimiter: decimal commas further down would mislead the guess.
+  const { delimiter } = Papa.parse(/.*\S.*/.exec(text)?.[0] ?? "").meta;
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter });
+  const [error] = errors;
+  if (!error) return data;
+  // Many programs write tab-separated text without quoting, so a quote there may be just a quote.
+  if (delimiter === "\t") return Papa.parse<string[]>(text, { delimiter, fastMode: true }).data;
+  throw new Error(`Row ${(error.row ?? 0) + 1} has a stray quotation mark.`);
+}
+
+function columnsOf(headings: readonly string[]): Map<string, number | undefined> {
+  const plain = headings.map((heading) => foldedWords(heading).join(""));
+  const columns = new Map(
+    Object.entries(HEADINGS).map(([field, names]) => [
+      field,
+      names.map((name) => plain.indexOf(name)).find((index) => index >= 0),
+    ]),
+  );
+  const missing = ["barcode", "name"].find((field) => columns.get(field) === undefined);
+  if (missing) throw new Error(`The first row has no column named "${missing}".`);
+  return columns;
+}
+
+function productIn(cell: (field: Field) => string): Product | FieldProblem {
+  const abv = readDecimal(cell("abv"));
+  if (cell("abv") && abv === null) return { field: "abv", problem: "Not a number" };
+  const { data, error } = submissionSchema.safeParse({
+    barcode: cell("barcode"),
+    name: cell("name"),
+    brewery: cell("brewery") || null,
+    style: cell("style") || null,
+    abv,
+  });
+  if (data) return screenProduct(data);
+  const [issue] = error.issues;
+  return { field: String(issue?.path), problem: String(issue?.message) };
+}
+
+/** Reads comma, semicolon or tab separated text. Throws if it is no table of barcodes at all. */
+export function readProductTable(text: string): ProductTable {
+  const [headings, ...rows] = splitIntoRows(text.replace(/^sep=.\r?\n/, ""))
+    .map((cells, index) => ({ row: index + 1, cells: cells.map(tidyText) }))
+    .filter(({ cells }) => cells.some(Boolean));
+  const columns = columnsOf(headings?.cells ?? []);
+  const table: ProductTable = { products: [], problems: [] };
+  const rowOfBarcode = new Map<string, number>();
+
+  function judge(cells: string[]): Product | FieldProblem {
+    if (cells.slice(headings?.cells.length).some(Boolean)) {
+      return { field: "cells", problem: "More than there are headings" };
+    }
+    const product = productIn((field) => cells[columns.get(field) ?? -1] ?? "");
+    if ("problem" in product) return product;
+    const twin = lookupKeys(product.barcode).find((key) => rowOfBarcode.has(key));
+    return twin ? { field: "barcode", problem: `Also in row ${rowOfBarcode.get(twin)}` } : product;
+  }
+
+  for (const { row, cells } of rows) {
+    const result = judge(cells);
+    if ("problem" in result) {
+      table.problems.push({ row, ...result });
+    } else {
+      table.products.push(result);
+      rowOfBarcode.set(result.barcode, row);
+    }
+  }
+  return table;
+}
