@@ -2,7 +2,7 @@ import { exitWith } from "@kratje/backend/exit-with";
 import { networkInterfaces } from "node:os";
 import { parseArgs } from "node:util";
 import { startDevBackend } from "./backend/dev-backend";
-import { DEMO_ACCOUNTS } from "./demo/accounts";
+import { thingsToTry } from "./demo/things-to-try";
 import { BROWSER_PROJECT, spawnExpo } from "./expo-cli";
 import { isListening, untilListening } from "./ports";
 
@@ -37,7 +37,7 @@ try {
   const inboxPort = await freePort("inbox-port");
   const host = process.env.HOST || "127.0.0.1";
   const publicUrl = `http://${reachableName(host)}:${port}`;
-  await startDevBackend({ host, port, publicUrl, inboxPort });
+  const services = await startDevBackend({ host, port, publicUrl, inboxPort });
 
   const app = spawnExpo(BROWSER_PROJECT, ["start", "--localhost", "--port", String(appPort)], {
     EXPO_PUBLIC_API_URL: publicUrl,
@@ -52,7 +52,8 @@ try {
 Kratje       http://localhost:${appPort}
 Backend      ${publicUrl}
 Mail inbox   http://127.0.0.1:${inboxPort}
-Demo logins  ${DEMO_ACCOUNTS.map(({ email }) => email).join(", ")}
+
+${await thingsToTry(services)}
 
 Sign-in codes appear here and in the inbox.
 The first load takes a moment to bundle. Ctrl-C stops it all.

@@ -27,7 +27,7 @@ export async function startDevBackend({
   port,
   publicUrl,
   inboxPort,
-}: Addresses): Promise<void> {
+}: Addresses): Promise<Services> {
   await ensureDevDatabase();
   const db = connectDatabase(DEV_DATABASE_URL);
   await migrate(db);
@@ -49,4 +49,5 @@ export async function startDevBackend({
   // Whoever reads the inbox can sign in, so it stays on loopback whatever the host is.
   await listen(inboxPage(inbox.mails), "127.0.0.1", inboxPort);
   scheduleJobs(services);
+  return services;
 }

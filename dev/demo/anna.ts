@@ -1,6 +1,6 @@
 import { type BeerPlan, done, stock, wish } from "./cellar-plan";
 
-const TRAPPISTS = "Trappists";
+export const TRAPPISTS = "Trappists";
 const LAMBICS = "Lambic shelf";
 const TASTING = "Birthday tasting";
 
