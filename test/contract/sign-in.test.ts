@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "@kratje/rules/durations";
 import { beforeEach, describe, expect, test } from "vitest";
 import { call, syncer } from "../support/calls";
 import { newAddress } from "../support/quick-sign-in";
-import { aCollection } from "../support/wire-samples";
+import { aBeer, aCollection } from "../support/wire-samples";
 import { bothBackends } from "./both-backends";
 
 describe.each(await bothBackends())("the %s backend", (_, backend) => {
@@ -115,6 +115,17 @@ describe.each(await bothBackends())("the %s backend", (_, backend) => {
       expect((await call(backend, "POST /auth/sign-out", phone)).outcome).toBe("204");
       expect(await outcomeWith(phone)).toBe("401 signed_out");
       expect(await outcomeWith(tablet)).toBe("200");
+    });
+
+    test("is told apart from others that are used at the same moment", async () => {
+      const accounts = await Promise.all(Array.from({ length: 6 }, () => backend.signIn()));
+      for (const account of accounts) {
+        await syncer(backend, account).push({ beers: [aBeer({ name: account.email })] });
+      }
+      const callers = [{ token: "unknown" }, ...accounts.reverse(), accounts[0]];
+      const answers = await Promise.all(callers.map((each) => call(backend, "GET /sync", each)));
+      const names = answers.map(({ body }) => body.changes?.beers[0].name);
+      expect(names).toEqual(callers.map(({ email }) => email));
     });
 
     test("ends after 180 days without use", async () => {
