@@ -1,8 +1,6 @@
-import { type Batch, LISTS, type SharedBeer, type SharedView } from "@kratje/schemas";
+import { type Batch, LISTS, type SharedBeer } from "@kratje/schemas";
 import { compareText } from "./arrays";
 import type { Holding } from "./holding";
-import { labelOf } from "./labels";
-import type { Stored } from "./stored-records";
 import { sortKey } from "./text";
 
 export type SharedBatch = NonNullable<SharedBeer["batches"]>[number];
@@ -23,18 +21,20 @@ function sharedBatches(batches: readonly Batch[]): SharedBatch[] {
   );
 }
 
-/** All that anyone but its owner ever sees of a group. */
-export function sharedView(group: Stored["groups"], holdings: readonly Holding[]): SharedView {
-  const beers = holdings
-    .map(({ beer, batches }) => ({
+/** All that anyone but its owner ever sees of a beer. */
+export function sharedBeer({ beer, batches }: Holding, showAmounts: boolean): SharedBeer {
+  const { name, brewery, style, abv, list } = beer;
+  const shared: SharedBeer = { name, brewery, style, abv, list };
+  if (showAmounts) shared.batches = sharedBatches(batches);
+  return shared;
+}
+
+export function byListAndName(beers: readonly SharedBeer[]): SharedBeer[] {
+  return beers
+    .map((beer) => ({
+      beer,
       order: [LISTS.indexOf(beer.list), sortKey(beer.name), sortKey(beer.brewery ?? "")].join("\n"),
-      shared: {
-        ...labelOf(beer),
-        list: beer.list,
-        ...(group.show_amounts && { batches: sharedBatches(batches) }),
-      },
     }))
     .sort((a, b) => compareText(a.order, b.order))
-    .map(({ shared }) => shared);
-  return { name: group.name, beers };
+    .map(({ beer }) => beer);
 }

@@ -1,6 +1,14 @@
+import { inChunks } from "@kratje/rules/arrays";
 import { readShareCode } from "@kratje/rules/share-codes";
-import { sharedView } from "@kratje/rules/shared-view";
-import { Refusal, type ShareChange, type SharedView, type Sharing } from "@kratje/schemas";
+import { byListAndName, sharedBeer } from "@kratje/rules/shared-view";
+import {
+  type Group,
+  Refusal,
+  type ShareChange,
+  type SharedBeer,
+  type SharedView,
+  type Sharing,
+} from "@kratje/schemas";
 import { newShareCode, newSlug, SLUG } from "../secrets";
 import type { Services } from "../services";
 import type { ShareField } from "../store/records.store";
@@ -8,6 +16,9 @@ import type { Queries } from "../store/store";
 import { type Caller, judgeGuess, type Visitor } from "./guesses";
 import { holdingsOf } from "./holdings";
 import { lockUser } from "./lock-user";
+
+/** Keeps the notes and ledgers of a large group from being in memory all at once. */
+const BEERS_PER_READ = 500;
 
 /** Eight symbols are few enough for two groups to draw the same ones some day. */
 async function unusedInviteCode(queries: Queries): Promise<string> {
@@ -41,6 +52,17 @@ export function shareGroup(
   });
 }
 
+async function beersIn(queries: Queries, ownerId: string, group: Group): Promise<SharedBeer[]> {
+  const members = await queries.records.childrenOf(ownerId, "group_members", [group.id]);
+  const beerIds = members.filter(({ deleted }) => !deleted).map(({ beer_id }) => beer_id);
+  const beers: SharedBeer[] = [];
+  for (const chunk of inChunks(beerIds, BEERS_PER_READ)) {
+    const holdings = await holdingsOf(queries, ownerId, chunk);
+    beers.push(...holdings.map((holding) => sharedBeer(holding, group.show_amounts)));
+  }
+  return beers;
+}
+
 async function viewShared(
   services: Services,
   visitor: Visitor,
@@ -50,13 +72,8 @@ async function viewShared(
   const { store } = services;
   const found = key ? await store.records.findShared(field, key) : undefined;
   const { ownerId, group } = await judgeGuess(services, visitor, found);
-
-  const holdings = await store.snapshot(async (queries) => {
-    const members = await queries.records.childrenOf(ownerId, "group_members", [group.id]);
-    const beerIds = members.filter(({ deleted }) => !deleted).map(({ beer_id }) => beer_id);
-    return holdingsOf(queries, ownerId, beerIds);
-  });
-  return sharedView(group, holdings);
+  const beers = await store.snapshot((queries) => beersIn(queries, ownerId, group));
+  return { name: group.name, beers: byListAndName(beers) };
 }
 
 export function viewByInvite(
