@@ -34,13 +34,12 @@ function beerRow(beer: SharedBeer, say: Wording): Markup {
   const { name, brewery, style, abv, batches = [] } = beer;
   const details = [brewery, inOneLine(style, abv !== null && say.strength(abv))].filter(Boolean);
   const bottles = bottlesOf([beer]);
-  return html`<li class="${clsx("beer", { counted: bottles > 0 })}">
-    <div>
+  return html`<li class="beer">
+    <div class="${clsx({ counted: bottles > 0 })}">
       <h3>${name}</h3>
-      ${details.map((line) => html`<p>${line}</p>`)}
-      ${batches.map((batch) => batchLine(batch, say))}
+      ${bottles > 0 && html`<span class="total">${say.counted(bottles, say.bottles)}</span>`}
     </div>
-    ${bottles > 0 && html`<span class="total">${say.counted(bottles, say.bottles)}</span>`}
+    ${details.map((line) => html`<p>${line}</p>`)} ${batches.map((batch) => batchLine(batch, say))}
   </li>`;
 }
 

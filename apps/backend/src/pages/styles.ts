@@ -69,7 +69,7 @@ footer { padding: 32px 0; color: var(--muted); font-size: .8125rem; text-align: 
 .beer p { font-size: .8125rem }
 .counted { display: grid; grid-template-columns: 1fr auto; align-items: start; gap: 12px }
 .total {
-  padding: 4px 10px; border-radius: 8px; white-space: nowrap;
+  margin: -4px 0 0; padding: 3px 10px; border-radius: 8px; white-space: nowrap;
   background: var(--tint); color: var(--ink); font-size: .8125rem; font-weight: 700;
 }
 .batch {
