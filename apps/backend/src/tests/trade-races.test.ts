@@ -1,4 +1,5 @@
 import { TRADE_LIFE_MS } from "@kratje/rules/trades/lifecycle";
+import { call, overHttp } from "@kratje/test/support/calls";
 import { dumpDatabase } from "@kratje/test/support/dump-database";
 import { acceptedTrade, openTrade } from "@kratje/test/support/trading";
 import { newUsers } from "@kratje/test/support/user";
@@ -102,7 +103,7 @@ test.each([
   const trade = await swap();
   const steps = {
     confirm: () => anna.outcome(trade.confirm),
-    cancel: () => bram.outcome(trade.cancel),
+    cancel: () => call(overHttp(backend.url), trade.cancel, bram).then(({ outcome }) => outcome),
   };
   const outcomes = await behindTrade(trade, [steps[first], steps[second]]);
   expect(outcomes).toEqual(["200", "409 trade_closed"]);
