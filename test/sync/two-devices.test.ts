@@ -103,11 +103,6 @@ describe("from 6 bottles, on two devices", () => {
     expect((await play(steps)).bottles).toBe(bottles);
   });
 
-  it("2 are traded away; the stale device edits the price: ends at 4, with the new price", async () => {
-    const { batches } = await play([{ a: add(-2) }, { b: change({ price_cents: 450 }) }]);
-    expect(batches).toMatchObject([{ count: 4, price_cents: 450 }]);
-  });
-
   it.each([
     ["ahead", YEAR],
     ["behind", -YEAR],

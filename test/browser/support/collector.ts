@@ -30,6 +30,14 @@ export class Collector {
     return this.page.getByRole("radio", { name });
   }
 
+  toggle(name: string): Locator {
+    return this.page.getByRole("switch", { name });
+  }
+
+  group(name: string): Locator {
+    return this.page.getByRole("group", { name, exact: true });
+  }
+
   tab(name: string): Locator {
     return this.page.getByRole("tab", { name });
   }
@@ -55,6 +63,11 @@ export class Collector {
 
   async fill(texts: Texts): Promise<void> {
     for (const [label, text] of Object.entries(texts)) await this.field(label).fill(text);
+  }
+
+  /** Taps beside the open sheet. */
+  async closeSheet(): Promise<void> {
+    await this.page.getByRole("dialog").tap({ position: { x: 20, y: 20 } });
   }
 
   async search(text: string): Promise<void> {
