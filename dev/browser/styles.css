@@ -53,3 +53,9 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* Hidden overflow can still be scrolled, by focus for one, which would leave a page half in view. */
+#root .pager > * {
+  min-height: 0;
+  overflow: clip;
+}

@@ -5,6 +5,15 @@ export function compareEntries(a: LedgerEntry, b: LedgerEntry): number {
   return compareText(a.at, b.at) || compareText(a.id, b.id);
 }
 
+/** The batch that a move goes to. */
+export function targetOf(entry: LedgerEntry): string | null {
+  return "kind" in entry ? entry.to_batch_id : null;
+}
+
+export function touches(entry: LedgerEntry, batchId: string): boolean {
+  return entry.batch_id === batchId || targetOf(entry) === batchId;
+}
+
 /** Each batch's count, from all the ledger entries of its beer. A batch without entries is absent. */
 export function replayCounts(entries: readonly LedgerEntry[]): Map<string, number> {
   const counts = new Map<string, number>();

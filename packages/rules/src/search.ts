@@ -2,7 +2,7 @@ import { barcodeSpellings, typedBarcodeKey } from "./barcodes";
 import { otherSpellings } from "./matching/spelling";
 import { rankByName, rowsHolding, type Term } from "./matching/terms";
 import { type Searchable, vocabularyOf } from "./matching/vocabulary";
-import { rememberedWordLine, wordLine } from "./matching/word-line";
+import { NOTES_MARK, rememberedWordLine, wordLine } from "./matching/word-line";
 import { foldedWords } from "./text";
 
 export interface SearchResult<T> {
@@ -24,11 +24,14 @@ function fieldLine(field: string): string {
  * What search reads of a beer: a line for each field, with a space before each word and a `#`
  * before each spelling of a barcode. The first field is the name.
  */
-export function searchText(fields: readonly (string | number | null)[]): string {
-  const lines = fields.map((field, index) => {
-    if (field === null) return "";
-    return index === 0 ? wordLine(String(field)) : fieldLine(String(field));
-  });
+export function searchText(
+  fields: readonly (string | number | null)[],
+  notes: readonly (string | null)[] = [],
+): string {
+  const lines = fields
+    .filter((field) => field !== null)
+    .map((field, index) => (index === 0 ? wordLine : fieldLine)(String(field)));
+  if (notes.some(Boolean)) lines.push(NOTES_MARK + wordLine(notes.join(" ")));
   lines.push("");
   return lines.join("\n");
 }

@@ -37,7 +37,10 @@ export const ERROR_CODES = [
 
   // On the device only
   "batch_not_synced",
+  "cannot_undo_move",
+  "cannot_undo_trade",
   "database_too_new",
+  "same_spot",
   "unreachable",
 ] as const;
 export type ErrorCode = (typeof ERROR_CODES)[number];

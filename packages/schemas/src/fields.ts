@@ -7,6 +7,8 @@ export type ListName = (typeof LISTS)[number];
 export const PLACES = ["fridge", "stash", "rest"] as const;
 export type Place = (typeof PLACES)[number];
 
+export const USUAL_SIZE_ML = 330;
+
 export const LANGUAGES = ["en", "nl"] as const;
 export type Language = (typeof LANGUAGES)[number];
 

@@ -63,11 +63,13 @@ export const batchSchema = z.object({
 });
 export type Batch = z.infer<typeof batchSchema>;
 
+export const TAKE_OUT_REASONS = ["drunk", "gifted", "poured_out"] as const;
+
 export const consumptionSchema = z.object({
   id: idField,
   batch_id: idField,
   quantity: quantityField,
-  reason: z.enum(["drunk", "gifted", "poured_out"]).default("drunk"),
+  reason: z.enum(TAKE_OUT_REASONS).default("drunk"),
   at: stampField,
   deleted: tombstone,
 });

@@ -16,6 +16,7 @@ export interface RowProps extends PropsWithChildren {
   /** A control of its own at the end of the row. The children are part of the row itself. */
   action?: ReactNode;
   onPress?(): void;
+  onLongPress?(): void;
 }
 
 const CHOICE_ICONS = {
@@ -31,6 +32,7 @@ export function Row({
   tone,
   action,
   onPress,
+  onLongPress,
   children,
 }: RowProps): ReactNode {
   const { colors } = useKratjeTheme();
@@ -71,6 +73,7 @@ export function Row({
           aria-checked={choice?.checked}
           style={styles.fill}
           onPress={() => onPress()}
+          onLongPress={onLongPress}
         >
           {content}
         </TouchableRipple>

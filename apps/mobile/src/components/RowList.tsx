@@ -16,7 +16,10 @@ interface Props<T> extends Pick<FlashListProps<T>, "ListHeaderComponent" | "onEn
 const UNANCHORED = { disabled: true };
 const idOf = ({ id }: { id: string }): string => id;
 
-/** The app's one list. It draws only the rows in view, however many there are. */
+/**
+ * The app's one list. It draws only the rows in view, however many there are. Never give it rows
+ * from `useDeferredValue` or a transition: FlashList crashes when React abandons a render.
+ */
 export function RowList<T extends { id: string }>({
   rows,
   renderRow,

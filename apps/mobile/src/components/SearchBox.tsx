@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { Icon } from "react-native-paper";
@@ -6,13 +6,13 @@ import { SPACE } from "@/styles/theme";
 import { themedStyles, useKratjeTheme } from "@/styles/themed";
 import { IconAction } from "./IconAction";
 
-interface Props {
+interface Props extends PropsWithChildren {
   label: string;
   value: string;
   onChange(value: string): void;
 }
 
-export function SearchBox({ label, value, onChange }: Props): ReactNode {
+export function SearchBox({ label, value, onChange, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useKratjeTheme();
   const styles = useStyles();
@@ -37,6 +37,7 @@ export function SearchBox({ label, value, onChange }: Props): ReactNode {
         {value !== "" && (
           <IconAction icon="close" label={t("lists.clearSearch")} onPress={() => onChange("")} />
         )}
+        {children}
       </View>
     </View>
   );

@@ -14,7 +14,7 @@ export interface Segment<T> {
 
 interface Props<T> {
   segments: Segment<T>[];
-  value: T;
+  value: T | undefined;
   onChange(value: T): void;
 }
 

@@ -23,6 +23,8 @@ interface Props extends PropsWithChildren {
   subtitle?: string;
   /** Stays in view while the rest scrolls. */
   footer?: ReactNode;
+  /** While another sheet lies over it. */
+  covered?: boolean;
   onClose(): void;
 }
 
@@ -31,7 +33,7 @@ const DRAG_TO_CLOSE = 80;
 const QUICKLY = { duration: 180 };
 
 /** The app's one kind of overlay. It is open for as long as it is mounted. */
-export function Sheet({ title, subtitle, footer, onClose, children }: Props): ReactNode {
+export function Sheet({ title, subtitle, footer, covered, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -60,6 +62,7 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props): Re
         behavior="padding"
         role="dialog"
         aria-modal
+        aria-hidden={covered}
         aria-label={title}
         onAccessibilityEscape={onClose}
         style={[styles.layer, { paddingTop: insets.top + 48 }]}

@@ -9,7 +9,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   const styles = useStyles();
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="tablist" testID="tab-bar" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const options = descriptors[route.key]?.options;
         const focused = index === state.index;

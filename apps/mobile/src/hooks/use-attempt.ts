@@ -20,10 +20,12 @@ interface Options {
   asNotice?: boolean;
   /** What to say of a fault, if it is not a failed save. */
   faultText?: string;
+  /** For scans and ticks, where a second call so soon is another bottle and no double tap. */
+  overlapping?: boolean;
 }
 
 /** Anything that the user sets off and that can fail, on the device or on the server. */
-export function useAttempt({ asNotice, faultText }: Options = {}): Attempt {
+export function useAttempt({ asNotice, faultText, overlapping }: Options = {}): Attempt {
   const { t } = useTranslation();
   const { crashes } = useServices();
   const notify = useNotify();
@@ -34,7 +36,7 @@ export function useAttempt({ asNotice, faultText }: Options = {}): Attempt {
     cause instanceof Refusal ? t(`errors.${cause.code}`) : (faultText ?? t("common.notSaved"));
 
   async function run(work: Work): Promise<void> {
-    if (underWay.current) return;
+    if (underWay.current && !overlapping) return;
     underWay.current = true;
     try {
       await mutateAsync(work);

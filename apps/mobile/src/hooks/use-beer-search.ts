@@ -1,6 +1,6 @@
-import type { ListedBeer } from "@kratje/client/queries/listing";
+import type { ListedBeer } from "@kratje/rules/listing";
 import { searchBeers } from "@kratje/rules/search";
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 import { useKratjeSelector } from "@/store";
 import { selectBeers, selectListingComplete } from "@/store/listing";
 
@@ -17,7 +17,7 @@ export interface BeerSearch {
 export function useBeerSearch(typed: string): BeerSearch {
   const beers = useKratjeSelector(selectBeers);
   const complete = useKratjeSelector(selectListingComplete);
-  const query = useDeferredValue(typed.trim());
+  const query = typed.trim();
   return useMemo(
     () => ({
       query,

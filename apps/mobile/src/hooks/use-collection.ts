@@ -16,6 +16,6 @@ export function useGroups(): UseQueryResult<CountedGroup[]> {
   return useCellarQuery(["groups"], readGroups);
 }
 
-export function useGroup(id: string): UseQueryResult<GroupInFull | null> {
-  return useCellarQuery(["group", id], (db) => readGroup(db, id));
+export function useGroup(id: string | null): UseQueryResult<GroupInFull | null> {
+  return useCellarQuery(["group", id], async (db) => (id === null ? null : readGroup(db, id)));
 }

@@ -1,13 +1,11 @@
 import { useEffect, useState } from "react";
 
-const TYPING_PAUSE_MS = 250;
-
-/** The value as it was when the user last paused. */
-export function useSettled<T>(value: T): T {
-  const [settled, setSettled] = useState(value);
+/** The value as it was when it last stood still for this long. */
+export function useSettled<T>(value: T, pauseMs: number, initial: T = value): T {
+  const [settled, setSettled] = useState(initial);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setSettled(value), pauseMs);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [pauseMs, value]);
   return settled;
 }

@@ -1,4 +1,4 @@
-import type { Batch, Label } from "@kratje/schemas";
+import type { Batch, Label, Place } from "@kratje/schemas";
 import type { TFunction } from "i18next";
 import { dotted } from "./dotted";
 import type { Formats } from "./formats";
@@ -26,8 +26,15 @@ export function sizeAndYear(batch: Pick<Batch, "size_ml" | "year">, formats: For
   return dotted(formats.size(batch.size_ml), batch.year);
 }
 
-export function placeAndShelf(batch: Pick<Batch, "place" | "shelf">, t: TFunction): string {
+export function placeAndShelf(
+  batch: { place: Place; shelf?: string | null },
+  t: TFunction,
+): string {
   return dotted(t(`batch.places.${batch.place}`), batch.shelf);
+}
+
+export function sizeAndSpot(batch: Batch, formats: Formats, t: TFunction): string {
+  return dotted(sizeAndYear(batch, formats), placeAndShelf(batch, t));
 }
 
 export function bestBefore(

@@ -17,6 +17,8 @@ export interface Formats {
   /** A calendar day or a stamp, as a date. */
   day(iso: string): string;
   moment(stamp: string): string;
+  month(month: string): string;
+  shortMonth(month: string): string;
   /** Values as a form field holds them, which its reader reads back unchanged. */
   typed: {
     decimal(value: number | null): string;
@@ -57,6 +59,8 @@ export function formatsFor(language: Language, region: string | null): Formats {
         : formatted(cents / 100, "amount", { minimumFractionDigits: 2 }),
     day: (iso) => format(parseISO(iso), "PP", { locale }),
     moment: (stamp) => format(parseISO(stamp), "PPp", { locale }),
+    month: (month) => format(parseISO(month), "LLLL y", { locale }),
+    shortMonth: (month) => format(parseISO(month), "LLL", { locale }),
     typed: {
       decimal: (value) => (value === null ? "" : withSeparator(String(value))),
       cents: (cents) => (cents === null ? "" : withSeparator((cents / 100).toFixed(2))),

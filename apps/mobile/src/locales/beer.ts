@@ -21,6 +21,7 @@ export const beer = bilingual({
     batchesStay: "Batches stay with their beer.",
     moveQuestion: "Move to {{list}}?",
     moveTo: "Move to {{list}}",
+    moved: "Moved to {{list}}",
     keepIn: "Keep in {{list}}",
     moveReason: {
       stock: "You have bottles of {{name}} now.",
@@ -47,6 +48,7 @@ export const beer = bilingual({
     batchesStay: "Partijen blijven bij hun bier.",
     moveQuestion: "Verplaatsen naar {{list}}?",
     moveTo: "Verplaats naar {{list}}",
+    moved: "Verplaatst naar {{list}}",
     keepIn: "Laat bij {{list}} staan",
     moveReason: {
       stock: "Je hebt {{name}} nu in huis.",

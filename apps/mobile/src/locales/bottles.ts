@@ -3,6 +3,9 @@ import { bilingual } from "./bilingual";
 export const takeOut = bilingual({
   en: {
     title: "Take out",
+    ofBeer: "Take out {{name}}",
+    occasion: "Reason, rating, note",
+    reasons: { drunk: "Drunk", gifted: "Gifted", poured_out: "Poured out" },
     confirm_one: "Take out {{count, number}} bottle",
     confirm_other: "Take out {{count, number}} bottles",
     done_one: "{{count, number}} bottle taken out",
@@ -10,6 +13,9 @@ export const takeOut = bilingual({
   },
   nl: {
     title: "Pakken",
+    ofBeer: "{{name}} pakken",
+    occasion: "Reden, sterren, notitie",
+    reasons: { drunk: "Gedronken", gifted: "Cadeau", poured_out: "Weggegoten" },
     confirm_one: "Pak {{count, number}} fles",
     confirm_other: "Pak {{count, number}} flessen",
     done_one: "{{count, number}} fles gepakt",

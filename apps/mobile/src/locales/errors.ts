@@ -33,6 +33,10 @@ export const errors = bilingual<Record<ErrorCode, string>>({
     trade_taken: "Someone else has already accepted this trade.",
     batch_not_synced: "A change to these bottles hasn't reached the server. See Sync in Settings.",
 
+    cannot_undo_move:
+      "Something has happened to the moved bottles since. Undo that first, or move them back.",
+    cannot_undo_trade: "A trade can't be undone.",
+    same_spot: "They are there already. Choose another place or shelf.",
     database_too_new:
       "It was saved by a newer version of Kratje. Nothing has been erased: update the app to open it.",
     unreachable: "Needs a connection. The server couldn't be reached.",
@@ -70,6 +74,10 @@ export const errors = bilingual<Record<ErrorCode, string>>({
     batch_not_synced:
       "Een wijziging aan deze flessen heeft de server niet bereikt. Kijk bij Synchronisatie in Instellingen.",
 
+    cannot_undo_move:
+      "Er is daarna iets met de verplaatste flessen gebeurd. Maak dat eerst ongedaan, of verplaats ze terug.",
+    cannot_undo_trade: "Een ruil kun je niet ongedaan maken.",
+    same_spot: "Daar staan ze al. Kies een andere plek of plank.",
     database_too_new:
       "Ze is opgeslagen met een nieuwere versie van Kratje. Er is niets gewist: werk de app bij om verder te gaan.",
     unreachable: "Verbinding nodig. De server is niet bereikbaar.",

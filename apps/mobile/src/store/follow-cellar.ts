@@ -1,5 +1,6 @@
 import type { Cellar } from "@kratje/client/cellar/cellar";
-import { type ListedBeer, readListing, readListTotals } from "@kratje/client/queries/listing";
+import { readListing, readListTotals } from "@kratje/client/queries/listing";
+import type { ListedBeer } from "@kratje/rules/listing";
 import { LISTS } from "@kratje/schemas";
 import type { KratjeStore } from ".";
 import { deviceStateStored } from "./device";

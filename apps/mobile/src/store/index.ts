@@ -3,6 +3,7 @@ import { useSelector, useStore } from "react-redux";
 import { deviceSlice } from "./device";
 import { listingSlice } from "./listing";
 import { syncSlice } from "./sync";
+import { viewSlice } from "./view";
 
 // Redux's development checks would walk every beer at every action.
 const skipListing = { ignoredPaths: ["listing"], ignoreActions: true };
@@ -13,6 +14,7 @@ export function makeStore() {
       device: deviceSlice.reducer,
       listing: listingSlice.reducer,
       sync: syncSlice.reducer,
+      view: viewSlice.reducer,
     },
     middleware: (defaults) =>
       defaults({ immutableCheck: skipListing, serializableCheck: skipListing }),

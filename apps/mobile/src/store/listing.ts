@@ -1,6 +1,8 @@
 import type { ListingChange } from "@kratje/client/cellar/settle";
-import { compareListed, type ListedBeer, type ListTotal } from "@kratje/client/queries/listing";
-import type { ListName } from "@kratje/schemas";
+import type { ListTotal } from "@kratje/client/queries/listing";
+import { totalBottles } from "@kratje/rules/counts";
+import { compareListed, type ListedBeer } from "@kratje/rules/listing";
+import type { ListName, Place } from "@kratje/schemas";
 import {
   createSelector,
   createSlice,
@@ -40,13 +42,16 @@ function merged(beers: ListedBeer[], { listed, unlisted }: ListingChange): Liste
   return next ? result.concat(next, arriving.reverse()) : result;
 }
 
-function splitByList({ beers, openingTotals }: ListingState): Record<ListName, BeerList> {
+export function splitByList(
+  beers: ListedBeer[],
+  openingTotals: ListTotal[] | null,
+): Record<ListName, BeerList> {
   const empty = (): BeerList => ({ rows: [], beers: 0, bottles: 0 });
   const lists = { stock: empty(), wish: empty(), done: empty() };
   for (const beer of beers) {
     const list = lists[beer.list];
     list.beers = list.rows.push(beer);
-    list.bottles += beer.bottles;
+    list.bottles += totalBottles(beer.batches);
   }
   for (const { list, ...total } of openingTotals ?? []) Object.assign(lists[list], total);
   return lists;
@@ -73,9 +78,18 @@ export const listingSlice = createSlice({
   selectors: {
     selectBeers: (state) => state.beers,
     selectListingComplete: (state) => state.openingTotals === null,
-    selectLists: createSelector([(state: ListingState) => state], splitByList),
+    /** The shelf of each batch with bottles, in one place or all. */
+    selectShelves: createSelector(
+      [(state: ListingState) => state.beers, (_state, place?: Place) => place],
+      (beers, place) =>
+        beers
+          .flatMap((beer) => beer.batches)
+          .flatMap((batch) =>
+            batch.shelf && (!place || batch.place === place) ? batch.shelf : [],
+          ),
+    ),
   },
 });
 
 export const { listingOpened, listingChanged, listingCompleted } = listingSlice.actions;
-export const { selectBeers, selectListingComplete, selectLists } = listingSlice.selectors;
+export const { selectBeers, selectListingComplete, selectShelves } = listingSlice.selectors;

@@ -22,7 +22,7 @@ export async function eraseCollection(edit: Edit): Promise<void> {
   for (const { id } of await edit.db.selectFrom("listings").select("id").execute())
     edit.touched.beerIds.add(id);
   for (const table of TABLES) edit.touched.tables.add(table);
-  for (const table of [...TABLES, "outbox", "catalog_cache"] as const)
+  for (const table of [...TABLES, "outbox", "tallies", "catalog_cache"] as const)
     await edit.db.deleteFrom(table).execute();
 
   const { language, theme, clockOffset } = edit.state;

@@ -7,7 +7,8 @@ import type { Edit } from "../cellar/edit";
 import { readRows, upsertRows } from "../database/bulk";
 import type { DeviceDatabase } from "../database/tables";
 
-export function cacheEntry({ db }: Edit, entry: CatalogEntry): Promise<void> {
+export function cacheEntry({ db, touched }: Edit, entry: CatalogEntry): Promise<void> {
+  touched.tables.add("catalog_cache");
   return upsertRows(db, "catalog_cache", [entry]);
 }
 

@@ -1,13 +1,12 @@
-import type { TableName } from "@kratje/schemas";
 import type { SqlConnection } from "../database/connection";
 import { openDeviceDatabase } from "../database/open";
-import type { DeviceDatabase } from "../database/tables";
+import type { DeviceDatabase, DeviceTables } from "../database/tables";
 import { type DeviceState, readDeviceState } from "./device-state";
 import { Edit, type Sources } from "./edit";
 import { type ListingChange, settle } from "./settle";
 
 export interface CellarChange extends ListingChange {
-  tables: ReadonlySet<TableName>;
+  tables: ReadonlySet<keyof DeviceTables>;
   /** Whether there is something new to tell or ask the server. */
   wantsSync: boolean;
 }

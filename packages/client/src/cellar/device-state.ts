@@ -1,4 +1,11 @@
-import type { CatalogEntry, CatalogSubmission, ErrorCode, Language, Place } from "@kratje/schemas";
+import type {
+  CatalogEntry,
+  CatalogSubmission,
+  ErrorCode,
+  Label,
+  Language,
+  Place,
+} from "@kratje/schemas";
 import type { GroupKey } from "../api/sharing-calls";
 import { upsertRows } from "../database/bulk";
 import type { DeviceDatabase } from "../database/tables";
@@ -11,6 +18,20 @@ export interface WaitingSubmission {
 }
 
 export type JoinedGroup = GroupKey & { name: string };
+
+/** Scanned bottles that are not in Stock yet, with whatever the user has said of them. */
+export interface TrayItem {
+  barcode: string;
+  count: number;
+  label?: Label;
+  size_ml?: number;
+}
+
+/** Without a shelf, the whole place. */
+export interface CountedSpot {
+  place: Place;
+  shelf?: string;
+}
 
 /** What goes when the collection parts with its account. */
 interface AccountState {
@@ -46,6 +67,9 @@ export interface DeviceState extends AccountState {
   lastCurrency: string | null;
   /** Milliseconds to add to the device's clock to get the server's. */
   clockOffset: number;
+  tray: TrayItem[];
+  /** Where a stock-take is under way. */
+  stockTake: CountedSpot | null;
 }
 
 export const FRESH_DEVICE: DeviceState = {
@@ -55,6 +79,8 @@ export const FRESH_DEVICE: DeviceState = {
   lastPlace: "fridge",
   lastCurrency: null,
   clockOffset: 0,
+  tray: [],
+  stockTake: null,
 };
 
 export async function readDeviceState(db: DeviceDatabase): Promise<DeviceState> {

@@ -3,7 +3,7 @@ import { nextStamp } from "@kratje/rules/stamps";
 import { RECORD_SCHEMAS, type Records, type TableName } from "@kratje/schemas";
 import { anyOf, upsertRows } from "../database/bulk";
 import { sql } from "../database/kysely.cjs";
-import type { DeviceDatabase } from "../database/tables";
+import type { DeviceDatabase, DeviceTables } from "../database/tables";
 import { type DeviceState, storeDeviceState } from "./device-state";
 
 export interface Sources {
@@ -19,7 +19,7 @@ export class Edit {
   readonly db: DeviceDatabase;
   readonly newId: () => string;
   readonly touched = {
-    tables: new Set<TableName>(),
+    tables: new Set<keyof DeviceTables>(),
     beerIds: new Set<string>(),
     batchIds: new Set<string>(),
   };
@@ -46,7 +46,7 @@ export class Edit {
     for (const record of rows) {
       this.touched.tables.add(table);
       if ("list" in record) this.touched.beerIds.add(record.id);
-      else if ("place" in record) this.touched.beerIds.add(record.beer_id);
+      else if ("place" in record || "rating" in record) this.touched.beerIds.add(record.beer_id);
       else if ("batch_id" in record) this.touched.batchIds.add(record.batch_id);
     }
   }

@@ -1,13 +1,12 @@
-import { groupBy } from "@kratje/rules/arrays";
-import { replayCounts, totalBottles } from "@kratje/rules/counts";
-import { sortKey } from "@kratje/rules/text";
-import { beerShows } from "@kratje/rules/visibility";
+import { inChunks } from "@kratje/rules/arrays";
+import { replayCounts } from "@kratje/rules/counts";
+import type { ListedBeer } from "@kratje/rules/listing";
 import type { Batch } from "@kratje/schemas";
-import { anyOf, upsertRows } from "../database/bulk";
+import { anyOf, readRows, upsertRows } from "../database/bulk";
 import { sql } from "../database/kysely.cjs";
 import type { DeviceDatabase } from "../database/tables";
-import { type ListedBeer, toListedBeer } from "../queries/listing";
-import { readBatchesOf, readById, readLedgerOf } from "../queries/records";
+import { listBeers } from "../queries/listing";
+import { readBatchesOf, readLedgerOf } from "../queries/records";
 
 export interface ListingChange {
   /** Beers that are new to the lists or have changed. */
@@ -16,7 +15,10 @@ export interface ListingChange {
   unlisted: string[];
 }
 
-async function recount(db: DeviceDatabase, beerIds: Set<string>): Promise<Batch[]> {
+// The screen gets its turn between one chunk and the next.
+const BEERS_AT_A_TIME = 1000;
+
+async function recount(db: DeviceDatabase, beerIds: string[]): Promise<Batch[]> {
   const cached = await readBatchesOf(db, beerIds);
   const counts = replayCounts(await readLedgerOf(db, cached));
   const batches = cached.map((batch) => ({ ...batch, count: counts.get(batch.id) ?? 0 }));
@@ -29,38 +31,30 @@ async function recount(db: DeviceDatabase, beerIds: Set<string>): Promise<Batch[
   return batches;
 }
 
+async function beerIdsOf(db: DeviceDatabase, batchIds: Set<string>): Promise<string[]> {
+  if (batchIds.size === 0) return [];
+  const query = db.selectFrom("batches").select("beer_id").where("id", "in", anyOf(batchIds));
+  return (await readRows(db, ["beer_id"], query)).map((batch) => batch.beer_id);
+}
+
 /** Brings the counts and listings of the touched beers in line with their records. */
 export async function settle(
   db: DeviceDatabase,
   touched: { beerIds: Set<string>; batchIds: Set<string> },
 ): Promise<ListingChange> {
-  const change: ListingChange = { listed: [], unlisted: [] };
-  const beerIds = new Set(touched.beerIds);
-  for (const batch of await readById(db, "batches", [...touched.batchIds]))
-    beerIds.add(batch.beer_id);
-  if (beerIds.size === 0) return change;
-
-  const batchesByBeer = groupBy(await recount(db, beerIds), (batch) => batch.beer_id);
-  for (const beer of await readById(db, "beers", [...beerIds])) {
-    const batches = batchesByBeer.get(beer.id) ?? [];
-    if (beerShows(beer, batches)) {
-      change.listed.push(
-        toListedBeer({ ...beer, sort_key: sortKey(beer.name), bottles: totalBottles(batches) }),
-      );
-      beerIds.delete(beer.id);
-    }
+  const unlisted = new Set([...touched.beerIds, ...(await beerIdsOf(db, touched.batchIds))]);
+  const listed: ListedBeer[] = [];
+  for (const ids of inChunks([...unlisted], BEERS_AT_A_TIME)) {
+    const beers = await listBeers(db, ids, await recount(db, ids));
+    await upsertRows(
+      db,
+      "listings",
+      beers.map(({ id, list, sort_key, bottles }) => ({ id, list, sort_key, bottles })),
+    );
+    for (const { id } of beers) unlisted.delete(id);
+    listed.push(...beers);
   }
-  change.unlisted = [...beerIds];
-
-  const listings = change.listed.map(({ id, list, sort_key, bottles }) => ({
-    id,
-    list,
-    sort_key,
-    bottles,
-  }));
-  await upsertRows(db, "listings", listings);
-  if (change.unlisted.length > 0) {
-    await db.deleteFrom("listings").where("id", "in", anyOf(change.unlisted)).execute();
-  }
-  return change;
+  if (unlisted.size > 0)
+    await db.deleteFrom("listings").where("id", "in", anyOf(unlisted)).execute();
+  return { listed, unlisted: [...unlisted] };
 }

@@ -6,7 +6,8 @@ import type { Undo } from "./undo";
 
 export type BatchDetails = Omit<Batch, "id" | "beer_id" | "updated_at" | "deleted">;
 
-export async function addBatch(edit: Edit, beerId: string, details: BatchDetails): Promise<string> {
+/** A batch that is empty until a ledger entry fills it. */
+export async function newBatch(edit: Edit, beerId: string, details: BatchDetails): Promise<Batch> {
   const batch: Batch = {
     ...details,
     id: edit.newId(),
@@ -15,6 +16,11 @@ export async function addBatch(edit: Edit, beerId: string, details: BatchDetails
     deleted: false,
   };
   await edit.save("batches", [batch]);
+  return batch;
+}
+
+export async function addBatch(edit: Edit, beerId: string, details: BatchDetails): Promise<string> {
+  const batch = await newBatch(edit, beerId, details);
   await logAdjustments(edit, [{ batch, kind: "set", quantity: details.count, reason: "added" }]);
   return batch.id;
 }

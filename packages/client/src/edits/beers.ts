@@ -1,3 +1,4 @@
+import { groupBy } from "@kratje/rules/arrays";
 import { batchShows } from "@kratje/rules/visibility";
 import { type Beer, LIMITS, type ListName, Refusal } from "@kratje/schemas";
 import type { Edit } from "../cellar/edit";
@@ -40,8 +41,18 @@ export async function editBeer(
   await edit.revise("beers", [beer], { ...changes, catalog_id, deleted: false });
 }
 
-export async function moveBeers(edit: Edit, ids: readonly string[], list: ListName): Promise<void> {
-  await edit.revise("beers", await readById(edit.db, "beers", ids), { list, deleted: false });
+export async function moveBeers(edit: Edit, ids: readonly string[], list: ListName): Promise<Undo> {
+  const beers = await readById(edit.db, "beers", ids);
+  await edit.revise("beers", beers, { list, deleted: false });
+  return async (later) => {
+    for (const [former, moved] of groupBy(beers, (beer) => beer.list)) {
+      await moveBeers(
+        later,
+        moved.map(({ id }) => id),
+        former,
+      );
+    }
+  };
 }
 
 export async function deleteBeers(edit: Edit, ids: readonly string[]): Promise<Undo> {

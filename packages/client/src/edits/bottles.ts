@@ -2,37 +2,45 @@ import { totalBottles } from "@kratje/rules/counts";
 import { type Consumption, LIMITS, Refusal } from "@kratje/schemas";
 import type { Edit } from "../cellar/edit";
 import { readBatchesOf, readOrRefuse } from "../queries/records";
-import { logAdjustments, logConsumptions, strikeOut } from "./ledger";
+import { logAdjustments, logConsumptions } from "./ledger";
+import { addTasting, deleteTasting, type Verdict } from "./tastings";
 import type { Undo } from "./undo";
+import { undoEntries } from "./undo-entries";
 
-export interface TakenOut {
+/** Why bottles went, and what the user thought of them. */
+export type Occasion = Pick<Consumption, "reason"> & Verdict;
+
+interface TakenOut {
   /** Of the whole beer, not just the batch. */
   bottlesLeft: number;
   undo: Undo;
 }
 
-const bottlesOf = async (edit: Edit, beerId: string): Promise<number> =>
-  totalBottles(await readBatchesOf(edit.db, [beerId]));
+export const JUST_DRUNK: Occasion = { reason: "drunk", rating: null, note: null };
 
-export async function addBottles(edit: Edit, batchId: string, quantity: number): Promise<void> {
+export async function addBottles(edit: Edit, batchId: string, quantity: number): Promise<Undo> {
   const batch = await readOrRefuse(edit.db, "batches", batchId);
   if (batch.count + quantity > LIMITS.count) throw new Refusal("too_many_bottles");
-  await logAdjustments(edit, [{ batch, kind: "delta", quantity, reason: "added" }]);
+  const entries = await logAdjustments(edit, [{ batch, kind: "delta", quantity, reason: "added" }]);
+  return (later) => undoEntries(later, entries);
 }
 
-/** A beer that went to Done with its last bottle comes back to Stock with it. */
-async function putBack(edit: Edit, beerId: string, entries: Consumption[]): Promise<void> {
-  const beer = await readOrRefuse(edit.db, "beers", beerId);
-  if (beer.list === "done" && (await bottlesOf(edit, beerId)) === 0) {
-    await edit.revise("beers", [beer], { list: "stock" });
-  }
-  await strikeOut(edit, entries);
-}
-
-export async function takeOut(edit: Edit, batchId: string, quantity: number): Promise<TakenOut> {
+export async function takeOut(
+  edit: Edit,
+  batchId: string,
+  quantity: number,
+  { reason, ...verdict }: Occasion = JUST_DRUNK,
+): Promise<TakenOut> {
   const batch = await readOrRefuse(edit.db, "batches", batchId);
   if (quantity > batch.count) throw new Refusal("not_enough_bottles");
-  const bottlesLeft = (await bottlesOf(edit, batch.beer_id)) - quantity;
-  const entries = await logConsumptions(edit, [{ batch, quantity, reason: "drunk" }]);
-  return { bottlesLeft, undo: (later) => putBack(later, batch.beer_id, entries) };
+  const bottlesLeft = totalBottles(await readBatchesOf(edit.db, [batch.beer_id])) - quantity;
+  const entries = await logConsumptions(edit, [{ batch, quantity, reason }]);
+  const tastingId =
+    (verdict.rating ?? verdict.note) !== null && (await addTasting(edit, batch.beer_id, verdict));
+
+  async function undo(later: Edit): Promise<void> {
+    await undoEntries(later, entries);
+    if (tastingId) await deleteTasting(later, tastingId);
+  }
+  return { bottlesLeft, undo };
 }

@@ -1,5 +1,6 @@
 import type { Adjustment, Batch, Consumption, LedgerEntry } from "@kratje/schemas";
 import type { Edit } from "../cellar/edit";
+import { anyOf } from "../database/bulk";
 import { readBatchesOf, readLedgerOf } from "../queries/records";
 
 type Draft<Entry> = Omit<Entry, "id" | "batch_id" | "at" | "deleted"> & { batch: Batch };
@@ -19,9 +20,16 @@ export async function ledgerStamper(
   );
   const beerOf = new Map(related.map((batch) => [batch.id, batch.beer_id]));
   const latest = new Map<string | undefined, string>();
-  for (const { id, batch_id, at } of await readLedgerOf(edit.db, related)) {
+  const entries = (await readLedgerOf(edit.db, related)).filter(({ id }) => !redated?.has(id));
+  // A count of a paused stock-take has its place in the ledger already.
+  const tallies = await edit.db
+    .selectFrom("tallies")
+    .select(["batch_id", "at"])
+    .where("batch_id", "in", anyOf(beerOf.keys()))
+    .execute();
+  for (const { batch_id, at } of [...entries, ...(redated ? [] : tallies)]) {
     const beerId = beerOf.get(batch_id);
-    if (!redated?.has(id) && at > (latest.get(beerId) ?? "")) latest.set(beerId, at);
+    if (at > (latest.get(beerId) ?? "")) latest.set(beerId, at);
   }
   return (batchId) => {
     const at = edit.stamp(latest.get(beerOf.get(batchId)));
@@ -57,7 +65,7 @@ export async function saveEntries(edit: Edit, entries: readonly LedgerEntry[]): 
 
 export async function logAdjustments(
   edit: Edit,
-  drafts: readonly Draft<Omit<Adjustment, "to_batch_id">>[],
+  drafts: readonly Draft<Omit<Adjustment, "to_batch_id"> & { to_batch_id?: string }>[],
 ): Promise<Adjustment[]> {
   const entries = await complete(
     edit,

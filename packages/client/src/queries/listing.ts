@@ -1,13 +1,10 @@
-import { compareText } from "@kratje/rules/arrays";
-import { searchText } from "@kratje/rules/search";
-import type { Beer, Label, ListName } from "@kratje/schemas";
+import { groupBy } from "@kratje/rules/arrays";
+import { compareListed, type ListedBeer, toListedBeer } from "@kratje/rules/listing";
+import { beerShows } from "@kratje/rules/visibility";
+import type { Batch, ListName } from "@kratje/schemas";
 import { readRows } from "../database/bulk";
-import type { DeviceDatabase, DeviceTables } from "../database/tables";
-
-type ListingRow = DeviceTables["listings"] & Label & Pick<Beer, "barcode">;
-
-/** What a list shows of a beer, and what search looks through. */
-export type ListedBeer = ListingRow & { searchText: string };
+import type { DeviceDatabase } from "../database/tables";
+import { readBatchesOf, readById, readWhere } from "./records";
 
 export interface ListTotal {
   list: ListName;
@@ -15,16 +12,21 @@ export interface ListTotal {
   bottles: number;
 }
 
-const FROM_BEER = ["name", "brewery", "style", "abv", "barcode"] as const;
-
-export function toListedBeer(row: ListingRow): ListedBeer {
-  const { id, list, sort_key, bottles, name, brewery, style, abv, barcode } = row;
-  const text = searchText([name, brewery, style, barcode]);
-  return { id, list, sort_key, bottles, name, brewery, style, abv, barcode, searchText: text };
-}
-
-export function compareListed(a: ListedBeer, b: ListedBeer): number {
-  return compareText(a.sort_key, b.sort_key) || compareText(a.id, b.id);
+/** Those of these beers that show. `batches` are all of theirs. */
+export async function listBeers(
+  db: DeviceDatabase,
+  ids: string[],
+  batches: Batch[],
+): Promise<ListedBeer[]> {
+  const batchesOf = groupBy(batches, (batch) => batch.beer_id);
+  const tastingsOf = groupBy(
+    await readWhere(db, "tastings", "beer_id", ids),
+    (tasting) => tasting.beer_id,
+  );
+  return (await readById(db, "beers", ids)).flatMap((beer) => {
+    const own = batchesOf.get(beer.id) ?? [];
+    return beerShows(beer, own) ? toListedBeer(beer, own, tastingsOf.get(beer.id) ?? []) : [];
+  });
 }
 
 /** A page of beers in name order, from one list or all. */
@@ -32,23 +34,15 @@ export async function readListing(
   db: DeviceDatabase,
   { list, after, limit }: { list?: ListName; after?: ListedBeer; limit: number },
 ): Promise<ListedBeer[]> {
-  let query = db
-    .selectFrom("listings")
-    .innerJoin("beers", "beers.id", "listings.id")
-    .selectAll("listings")
-    .select(FROM_BEER)
-    .orderBy("sort_key")
-    .orderBy("listings.id")
-    .limit(limit);
-  if (list) query = query.where("listings.list", "=", list);
-  if (after) {
+  let query = db.selectFrom("listings").select("id").orderBy("sort_key").orderBy("id").limit(limit);
+  if (list) query = query.where("list", "=", list);
+  if (after)
     query = query.where((eb) =>
-      eb(eb.refTuple("sort_key", "listings.id"), ">", eb.tuple(after.sort_key, after.id)),
+      eb(eb.refTuple("sort_key", "id"), ">", eb.tuple(after.sort_key, after.id)),
     );
-  }
-  return (await readRows(db, ["id", "list", "sort_key", "bottles", ...FROM_BEER], query)).map(
-    toListedBeer,
-  );
+
+  const ids = (await readRows(db, ["id"], query)).map(({ id }) => id);
+  return (await listBeers(db, ids, await readBatchesOf(db, ids))).sort(compareListed);
 }
 
 export function readListTotals(db: DeviceDatabase): Promise<ListTotal[]> {

@@ -1,3 +1,4 @@
+import { touches } from "@kratje/rules/counts";
 import { Refusal, type Trade, type TradePick } from "@kratje/schemas";
 import type { Online } from "../account/online";
 import { acceptTrade, cancelTrade, confirmTrade, offerTrade } from "../api/trade-calls";
@@ -9,10 +10,8 @@ const batchIdsOf = (picks: TradePick[]): string[] => picks.map((pick) => pick.ba
 
 async function hasUnsyncedRecords(db: DeviceDatabase, batchIds: string[]): Promise<boolean> {
   const beerIds = (await readById(db, "batches", batchIds)).map((batch) => batch.beer_id);
-  const given = new Set<string | null>(batchIds);
-  const entries = (await readLedgerOf(db, await readBatchesOf(db, beerIds))).filter(
-    (entry) =>
-      given.has(entry.batch_id) || ("to_batch_id" in entry && given.has(entry.to_batch_id)),
+  const entries = (await readLedgerOf(db, await readBatchesOf(db, beerIds))).filter((entry) =>
+    batchIds.some((id) => touches(entry, id)),
   );
   const keys = anyOf([...beerIds, ...batchIds, ...entries.map((entry) => entry.id)]);
   return (

@@ -101,8 +101,14 @@ describe("the read filter", () => {
     ["ignores a single misread", "ABAA", "---A"],
     ["never acts on alternating reads", "ABABAB", "------"],
     ["acts again on the next bottle", "AAABB", "-A--B"],
+    ["counts a bottle once although a misread comes between", "AABAA", "-A---"],
+    ["counts an equal bottle that comes after a pause", "AAA.....AA", "-A-------A"],
   ])("%s", (_, reads, acted) => {
     const accept = createReadFilter();
-    expect([...reads].map((code) => (accept(code) ? code : "-")).join("")).toBe(acted);
+    expect(
+      [...reads]
+        .map((code, index) => (code !== "." && accept(code, index * 300) ? code : "-"))
+        .join(""),
+    ).toBe(acted);
   });
 });

@@ -1,3 +1,5 @@
+import { NOTES_MARK } from "./word-line";
+
 export interface Searchable {
   searchText: string;
 }
@@ -8,7 +10,8 @@ function distinctWords(rows: readonly Searchable[]): string[] {
   // Breweries and styles repeat, so dropping equal lines first leaves far fewer words to hash.
   const texts = rows.map((row) => row.searchText);
   const lines = new Set(texts.join("").split("\n"));
-  const words = new Set(Array.from(lines).join(" ").split(" "));
+  const labelLines = Array.from(lines).filter((line) => line[0] !== NOTES_MARK);
+  const words = new Set(labelLines.join(" ").split(" "));
   // Numbers and barcodes sort before every letter.
   return Array.from(words).filter((word) => word >= "a");
 }

@@ -6,6 +6,7 @@ import { TabBar } from "@/components/TabBar";
 
 const TABS = [
   { name: "index", title: "lists.title", icon: "format-list-bulleted" },
+  { name: "overview", title: "overview.title", icon: "chart-box-outline" },
   { name: "groups", title: "groups.title", icon: "folder-multiple-outline" },
   { name: "trade", title: "trade.title", icon: "swap-horizontal" },
   { name: "more", title: "more.title", icon: "dots-horizontal" },

@@ -4,12 +4,33 @@ import { LinkRow } from "@/components/LinkRow";
 import { RowPanel } from "@/components/Panel";
 import { Screen } from "@/components/Screen";
 import { ScrollBody } from "@/components/ScrollBody";
+import { placeAndShelf } from "@/lib/describe";
+import { useKratjeSelector } from "@/store";
 
 export default function MoreRoute(): ReactNode {
   const { t } = useTranslation();
+  const spot = useKratjeSelector(({ device }) => device.stockTake);
   return (
     <Screen tab title={t("more.title")}>
       <ScrollBody>
+        <RowPanel>
+          <LinkRow
+            href="/history"
+            icon="history"
+            title={t("history.title")}
+            details={[t("history.summary")]}
+          />
+          <LinkRow
+            href="/stock-take"
+            icon="clipboard-check-outline"
+            title={t("stockTake.title")}
+            details={[
+              spot
+                ? t("stockTake.paused", { spot: placeAndShelf(spot, t) })
+                : t("stockTake.summary"),
+            ]}
+          />
+        </RowPanel>
         <RowPanel>
           <LinkRow
             href="/profile"

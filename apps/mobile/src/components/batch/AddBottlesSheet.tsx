@@ -24,8 +24,8 @@ export function AddBottlesSheet({ onNewBatch, onDone, ...sheet }: Props): ReactN
   }
 
   async function add(batch: Batch, count: number): Promise<void> {
-    await cellar.write((edit) => addBottles(edit, batch.id, count));
-    notify({ text: t("addBottles.done", { count }) });
+    const undo = await cellar.write((edit) => addBottles(edit, batch.id, count));
+    notify({ text: t("addBottles.done", { count }), undo });
     if (sheet.beer.list === "stock") finish();
     else setOffering(true);
   }

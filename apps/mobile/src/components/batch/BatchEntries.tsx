@@ -1,21 +1,23 @@
 import { LIMITS } from "@kratje/schemas";
+import { useStore } from "@tanstack/react-form";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { usePlaceSegments } from "@/hooks/use-place-segments";
 import { ActionButton } from "../ActionButton";
-import { Shortcuts } from "../form/Shortcuts";
 import { Panel } from "../Panel";
 import { Section } from "../Section";
+import { ShelfEntry } from "./ShelfEntry";
+import { SizeEntry } from "./SizeEntry";
 import type { BatchFormApi } from "./use-batch-form";
 
 const USUAL_COUNTS = [1, 4, 6, 12, 24];
-const USUAL_SIZES = [330, 375, 440, 500, 750];
 
 export function BatchEntries({ form }: { form: BatchFormApi }): ReactNode {
   const { t } = useTranslation();
   const places = usePlaceSegments();
   const { shelf, drink_from, note } = form.state.values;
+  const place = useStore(form.store, ({ values }) => values.place);
   const [unfolded, setUnfolded] = useState(Boolean(shelf || drink_from || note));
 
   return (
@@ -32,13 +34,7 @@ export function BatchEntries({ form }: { form: BatchFormApi }): ReactNode {
           )}
         </form.AppField>
       </Section>
-      <form.AppField name="size_ml">
-        {({ TextEntry }) => (
-          <TextEntry label={t("batch.size")} inputMode="numeric" selectTextOnFocus>
-            <Shortcuts values={USUAL_SIZES} />
-          </TextEntry>
-        )}
-      </form.AppField>
+      <form.AppField name="size_ml">{() => <SizeEntry />}</form.AppField>
       <form.AppField name="place">
         {({ ChoiceEntry }) => <ChoiceEntry label={t("batch.place")} segments={places} />}
       </form.AppField>
@@ -58,9 +54,7 @@ export function BatchEntries({ form }: { form: BatchFormApi }): ReactNode {
       </View>
       {unfolded ? (
         <>
-          <form.AppField name="shelf">
-            {({ TextEntry }) => <TextEntry label={t("batch.shelf")} />}
-          </form.AppField>
+          <form.AppField name="shelf">{() => <ShelfEntry place={place} />}</form.AppField>
           <form.AppField name="drink_from">
             {({ DayEntry }) => <DayEntry label={t("batch.drinkFrom")} edge="start" />}
           </form.AppField>

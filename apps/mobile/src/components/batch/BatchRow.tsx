@@ -17,9 +17,10 @@ interface Props {
   beer: Beer;
   batch: Batch;
   onTakeOut(): void;
+  onMove(): void;
 }
 
-export function BatchRow({ beer, batch, onTakeOut }: Props): ReactNode {
+export function BatchRow({ beer, batch, onTakeOut, onMove }: Props): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
   const undoably = useUndoable();
@@ -54,6 +55,7 @@ export function BatchRow({ beer, batch, onTakeOut }: Props): ReactNode {
             subtitle={placeAndShelf(batch, t)}
             items={[
               !empty && { icon: TAKE_OUT_ICON, title: t("takeOut.title"), onPress: onTakeOut },
+              !empty && { icon: "arrow-right", title: t("batch.move"), onPress: onMove },
               { icon: "plus", title: t("addBottles.title"), onPress: () => setAdding(true) },
               { icon: "pencil-outline", title: t("batch.edit"), onPress: openForm },
               { icon: "delete-outline", title: t("batch.delete"), tone: "danger", onPress: remove },

@@ -1,12 +1,13 @@
 import { groupBy } from "@kratje/rules/arrays";
 import type { Batch, Beer } from "@kratje/schemas";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { PLACE_ICONS } from "@/styles/icons";
 import { RowPanel } from "../Panel";
 import { Row } from "../Row";
 import { Section } from "../Section";
 import { BatchRow } from "./BatchRow";
+import { MoveSheet } from "./MoveSheet";
 
 interface Props {
   beer: Beer;
@@ -16,6 +17,7 @@ interface Props {
 
 export function BatchSections({ beer, batches, onTakeOut }: Props): ReactNode {
   const { t } = useTranslation();
+  const [moving, setMoving] = useState<Batch | null>(null);
   if (batches.length === 0) {
     return (
       <RowPanel>
@@ -23,7 +25,7 @@ export function BatchSections({ beer, batches, onTakeOut }: Props): ReactNode {
       </RowPanel>
     );
   }
-  return [...groupBy(batches, (batch) => batch.place)].map(([place, held]) => (
+  const sections = [...groupBy(batches, (batch) => batch.place)].map(([place, held]) => (
     <Section key={place} icon={PLACE_ICONS[place]} title={t(`batch.places.${place}`)}>
       <RowPanel>
         {held.map((batch) => (
@@ -32,9 +34,16 @@ export function BatchSections({ beer, batches, onTakeOut }: Props): ReactNode {
             beer={beer}
             batch={batch}
             onTakeOut={() => onTakeOut(batch.id)}
+            onMove={() => setMoving(batch)}
           />
         ))}
       </RowPanel>
     </Section>
   ));
+  return (
+    <>
+      {sections}
+      {moving && <MoveSheet batch={moving} onClose={() => setMoving(null)} />}
+    </>
+  );
 }

@@ -6,8 +6,8 @@ import { StyleSheet, View } from "react-native";
 import { useAttempt } from "@/hooks/use-attempt";
 import { ActionButton } from "../ActionButton";
 import { Counter } from "../Counter";
+import { GuardedSheet } from "../form/GuardedSheet";
 import { Problem } from "../Problem";
-import { Sheet } from "../Sheet";
 import { BatchChoice } from "./BatchChoice";
 
 export interface BottlesSheetProps {
@@ -22,6 +22,7 @@ export interface BottlesSheetProps {
 
 interface Props extends PropsWithChildren<Omit<BottlesSheetProps, "onDone">> {
   title: string;
+  edited?: boolean;
   most(batch: Batch): number;
   confirmLabel(count: number): string;
   onConfirm(batch: Batch, quantity: number): Promise<void>;
@@ -45,7 +46,8 @@ export function BottlesSheet({ beer, batches, title, most, children, ...props }:
   }
 
   return (
-    <Sheet
+    <GuardedSheet
+      edited={props.edited}
       title={title}
       subtitle={beer.name}
       onClose={props.onClose}
@@ -73,7 +75,7 @@ export function BottlesSheet({ beer, batches, title, most, children, ...props }:
     >
       <BatchChoice batches={batches} list={beer.list} chosen={batch} onChoose={choose} />
       {children}
-    </Sheet>
+    </GuardedSheet>
   );
 }
 

@@ -13,15 +13,17 @@ import { useKratjeTheme } from "@/styles/themed";
 import { ActionButton } from "../ActionButton";
 import { ButtonRow } from "../ButtonRow";
 import { Detail } from "../Detail";
+import { RatingBadge } from "../tasting/RatingBadge";
 import { ListChip } from "./ListChip";
 
 interface Props {
   beer: Beer;
   batches: Batch[];
+  rating: number | null;
   onTakeOut(): void;
 }
 
-export function BeerBanner({ beer, batches, onTakeOut }: Props): ReactNode {
+export function BeerBanner({ beer, batches, rating, onTakeOut }: Props): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
   const { ink, tint } = useKratjeTheme().lists[beer.list];
@@ -37,6 +39,7 @@ export function BeerBanner({ beer, batches, onTakeOut }: Props): ReactNode {
               {t("common.bottles", { count })}
             </Text>
           )}
+          <RatingBadge rating={rating} />
         </View>
         <Text variant="headlineMedium" role="heading" selectable>
           {beer.name}

@@ -3,11 +3,8 @@ import { useTranslation } from "react-i18next";
 import { useListSegments } from "@/hooks/use-list-segments";
 import { SubmitSwitch } from "../catalog/SubmitSwitch";
 import { Panel } from "../Panel";
-import { OwnSuggestions } from "./OwnSuggestions";
+import { LabelEntry } from "./LabelEntry";
 import type { BeerForm } from "./use-beer-form";
-
-// Autocorrect would "fix" most beer names.
-const PROPER_NAME = { autoCapitalize: "words", autoCorrect: false, autoComplete: "off" } as const;
 
 /** The children come under the name. */
 export function BeerEntries({
@@ -23,20 +20,9 @@ export function BeerEntries({
 
   return (
     <Panel>
-      <form.AppField name="name">
-        {({ TextEntry }) => (
-          <TextEntry label={t("beer.name")} {...PROPER_NAME}>
-            {children}
-          </TextEntry>
-        )}
-      </form.AppField>
-      {(["brewery", "style"] as const).map((name) => (
-        <form.AppField key={name} name={name}>
-          {({ TextEntry }) => (
-            <TextEntry label={t(`beer.${name}`)} {...PROPER_NAME}>
-              <OwnSuggestions of={name} />
-            </TextEntry>
-          )}
+      {(["name", "brewery", "style"] as const).map((field) => (
+        <form.AppField key={field} name={field}>
+          {() => <LabelEntry field={field}>{field === "name" && children}</LabelEntry>}
         </form.AppField>
       ))}
       <form.AppField name="abv">

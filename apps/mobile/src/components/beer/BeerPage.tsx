@@ -1,4 +1,5 @@
 import type { BeerInFull } from "@kratje/client/queries/beer";
+import { averageRating } from "@kratje/rules/listing";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,15 +9,17 @@ import { TakeOutSheet } from "../batch/TakeOutSheet";
 import { WaitingSubmissions } from "../catalog/WaitingSubmissions";
 import { GroupChoiceSheet } from "../group/GroupChoiceSheet";
 import { IconAction } from "../IconAction";
-import { Panel } from "../Panel";
+import { LinkRow } from "../LinkRow";
+import { Panel, RowPanel } from "../Panel";
 import { Pill, Pills } from "../Pill";
 import { Screen } from "../Screen";
 import { ScrollBody } from "../ScrollBody";
 import { Section } from "../Section";
+import { TastingSection } from "../tasting/TastingSection";
 import { BeerBanner } from "./BeerBanner";
 import { BeerMenu } from "./BeerMenu";
 
-export function BeerPage({ beer, batches, groups }: BeerInFull): ReactNode {
+export function BeerPage({ beer, batches, groups, tastings }: BeerInFull): ReactNode {
   const { t } = useTranslation();
   const [taking, setTaking] = useState<{ batchId?: string } | null>(null);
   const [grouping, setGrouping] = useState(false);
@@ -35,7 +38,14 @@ export function BeerPage({ beer, batches, groups }: BeerInFull): ReactNode {
       }
     >
       <ScrollBody
-        banner={<BeerBanner beer={beer} batches={batches} onTakeOut={() => setTaking({})} />}
+        banner={
+          <BeerBanner
+            beer={beer}
+            rating={averageRating(tastings)}
+            batches={batches}
+            onTakeOut={() => setTaking({})}
+          />
+        }
       >
         <WaitingSubmissions barcode={beer.barcode} />
         <BatchSections
@@ -52,6 +62,7 @@ export function BeerPage({ beer, batches, groups }: BeerInFull): ReactNode {
             </Panel>
           </Section>
         ) : null}
+        <TastingSection beer={beer} tastings={tastings} />
         <Section title={t("groups.title")}>
           <Pills>
             {groups.map(({ id, name }) => (
@@ -60,6 +71,9 @@ export function BeerPage({ beer, batches, groups }: BeerInFull): ReactNode {
             <Pill icon="plus" label={t("groups.addTo")} onPress={() => setGrouping(true)} />
           </Pills>
         </Section>
+        <RowPanel>
+          <LinkRow href={`/history?beerId=${beer.id}`} icon="history" title={t("history.title")} />
+        </RowPanel>
         {beer.barcode && (
           <Section title={t("beer.barcode")}>
             <Text variant="bodyMedium" selectable>

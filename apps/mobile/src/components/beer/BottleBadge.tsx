@@ -6,8 +6,15 @@ import { BOTTLE_ICON } from "@/styles/icons";
 import { useKratjeTheme } from "@/styles/themed";
 import { Badge } from "../Badge";
 
+interface Props {
+  count: number;
+  /** All of the beer, where a filter lets only some bottles through. */
+  outOf?: number;
+  list?: ListName;
+}
+
 /** Amber means Stock, so any other count is plain. */
-export function BottleBadge({ count, list }: { count: number; list?: ListName }): ReactNode {
+export function BottleBadge({ count, outOf = count, list }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors, lists } = useKratjeTheme();
   const formats = useFormats();
@@ -17,8 +24,12 @@ export function BottleBadge({ count, list }: { count: number; list?: ListName })
     <Badge
       large
       icon={BOTTLE_ICON}
-      text={formats.number(count)}
-      spoken={t("common.bottles", { count })}
+      text={[...new Set([count, outOf])].map(formats.number).join(" / ")}
+      spoken={
+        count === outOf
+          ? t("common.bottles", { count })
+          : t("common.someBottles", { some: count, all: outOf })
+      }
       ink={inStock ? lists.stock.ink : colors.onSurfaceVariant}
       ground={inStock ? lists.stock.badge : colors.surfaceVariant}
     />

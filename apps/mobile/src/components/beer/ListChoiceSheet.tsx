@@ -3,6 +3,7 @@ import type { ListName } from "@kratje/schemas";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useCellar } from "@/contexts/cellar-context";
+import { useNotify } from "@/contexts/notice-context";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useListSegments } from "@/hooks/use-list-segments";
 import { Problem } from "../Problem";
@@ -11,21 +12,33 @@ import { Sheet } from "../Sheet";
 
 interface Props {
   beerIds: string[];
-  current: ListName;
+  current?: ListName;
+  onMoved?(): void;
   onClose(): void;
 }
 
-export function ListChoiceSheet({ beerIds, current, onClose }: Props): ReactNode {
+export function ListChoiceSheet({
+  beerIds,
+  current,
+  onClose,
+  onMoved = onClose,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const cellar = useCellar();
+  const notify = useNotify();
   const segments = useListSegments();
   const { run, failure } = useAttempt();
-  const move = (list: ListName) =>
-    run(() => cellar.write((edit) => moveBeers(edit, beerIds, list)).then(onClose));
+
+  async function move(list: ListName): Promise<void> {
+    const undo = await cellar.write((edit) => moveBeers(edit, beerIds, list));
+    if (list !== current)
+      notify({ text: t("beer.moved", { list: t(`lists.name.${list}`) }), undo });
+    onMoved();
+  }
 
   return (
     <Sheet title={t("beer.moveToList")} subtitle={t("beer.batchesStay")} onClose={onClose}>
-      <Segments segments={segments} value={current} onChange={move} />
+      <Segments segments={segments} value={current} onChange={(list) => run(() => move(list))} />
       <Problem>{failure}</Problem>
     </Sheet>
   );

@@ -15,6 +15,7 @@ import { Row } from "../Row";
 import { Section } from "../Section";
 
 const MOST_SHOWN = 3;
+const TYPING_PAUSE_MS = 250;
 
 /** Catalog entries for a half-typed name: the server's if it answers, and otherwise the cache's. */
 export function CatalogSuggestions({
@@ -26,7 +27,7 @@ export function CatalogSuggestions({
 }): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
-  const query = useSettled(typed);
+  const query = useSettled(typed, TYPING_PAUSE_MS);
   const cache = useCellarQuery(["cache"], readSearchableCache).data;
   const found = useServerQuery(searchCatalog(query), { placeholderData: keepPreviousData }).data
     ?.entries;

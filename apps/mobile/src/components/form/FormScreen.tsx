@@ -4,9 +4,9 @@ import { type PropsWithChildren, type ReactNode, useEffect, useState } from "rea
 import { useTranslation } from "react-i18next";
 import { useNotify } from "@/contexts/notice-context";
 import { Problem } from "../Problem";
-import { QuestionSheet } from "../QuestionSheet";
 import { Screen } from "../Screen";
 import { ScrollBody } from "../ScrollBody";
+import { DiscardQuestion } from "./DiscardQuestion";
 import { SubmitButton } from "./SubmitButton";
 import type { Submission } from "./use-entry-form";
 
@@ -41,12 +41,7 @@ export function FormScreen({ title, submission, children }: Props): ReactNode {
     >
       <ScrollBody>{children}</ScrollBody>
       {leaving && (
-        <QuestionSheet
-          title={t("form.discardQuestion")}
-          text={t("form.discardText")}
-          yes={t("form.discard")}
-          no={t("form.keepEditing")}
-          danger
+        <DiscardQuestion
           onYes={() => navigation.dispatch(leaving)}
           onClose={() => setLeaving(null)}
         />

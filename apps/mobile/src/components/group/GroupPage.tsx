@@ -1,6 +1,6 @@
 import { removeFromGroup } from "@kratje/client/edits/groups";
 import type { GroupInFull } from "@kratje/client/queries/groups";
-import type { ListedBeer } from "@kratje/client/queries/listing";
+import type { ListedBeer } from "@kratje/rules/listing";
 import { router } from "expo-router";
 import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";

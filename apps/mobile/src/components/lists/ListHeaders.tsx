@@ -4,20 +4,19 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import { useFormats } from "@/contexts/language-context";
-import { useKratjeSelector } from "@/store";
-import { selectLists } from "@/store/listing";
+import type { BeerList } from "@/store/listing";
 import { useKratjeTheme } from "@/styles/themed";
 
 interface Props {
+  lists: Record<ListName, BeerList>;
   current: ListName;
   onSelect(list: ListName): void;
 }
 
-export function ListHeaders({ current, onSelect }: Props): ReactNode {
+export function ListHeaders({ lists, current, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const theme = useKratjeTheme();
   const formats = useFormats();
-  const lists = useKratjeSelector(selectLists);
 
   return (
     <View role="tablist" style={styles.row}>

@@ -1,46 +1,52 @@
-import type { ListedBeer } from "@kratje/client/queries/listing";
-import type { ListName } from "@kratje/schemas";
+import type { ListedBeer } from "@kratje/rules/listing";
 import { router } from "expo-router";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useBeerSearch } from "@/hooks/use-beer-search";
+import { useKratjeSelector } from "@/store";
 import { useKratjeTheme } from "@/styles/themed";
 import { ActionButton } from "../ActionButton";
-import { BeerRow } from "../beer/BeerRow";
 import { RowList } from "../RowList";
-import { Strip } from "../Strip";
+import { NothingPasses } from "./EmptyList";
+import { ListRow } from "./ListRow";
+import { ListStrip } from "./ListStrip";
 import { NoMatches } from "./NoMatches";
+import { useRefinement } from "./use-refinement";
 
-const renderBeer = (beer: ListedBeer): ReactElement => <BeerRow beer={beer} withList />;
+const renderBeer = (beer: ListedBeer): ReactElement => <ListRow beer={beer} withList />;
 
-/** `list` is where a beer goes that is added from here. */
-export function SearchResults({ typed, list }: { typed: string; list: ListName }): ReactNode {
+export function SearchResults(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useKratjeTheme();
+  const { typed, list, filter, order } = useKratjeSelector(({ view }) => view);
   const search = useBeerSearch(typed);
-  const count = search.rows.length;
+  const { refine } = useRefinement();
+  const rows = useMemo(() => refine(search.rows), [refine, search.rows]);
+  const count = rows.length;
+  const addIt = (): void =>
+    router.navigate({ pathname: "/beers/new", params: { name: search.query, list } });
 
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.surface }]}>
       {count > 0 && (
-        <Strip text={t(search.corrected ? "lists.foundNear" : "lists.found", { count })} />
+        <ListStrip
+          rows={rows}
+          text={t(search.corrected ? "lists.foundNear" : "lists.found", { count })}
+        />
       )}
       <RowList
-        rows={search.rows}
-        subject={search.query}
+        rows={rows}
+        subject={JSON.stringify([search.query, filter, order])}
         renderRow={renderBeer}
         empty={
-          <NoMatches search={search}>
-            <ActionButton
-              tone="side"
-              icon="plus"
-              label={t("lists.addAsNew")}
-              onPress={() =>
-                router.navigate({ pathname: "/beers/new", params: { name: search.query, list } })
-              }
-            />
-          </NoMatches>
+          search.rows.length > 0 ? (
+            <NothingPasses />
+          ) : (
+            <NoMatches search={search}>
+              <ActionButton tone="side" icon="plus" label={t("lists.addAsNew")} onPress={addIt} />
+            </NoMatches>
+          )
         }
       />
     </View>

@@ -19,7 +19,7 @@ interface Props {
 
 export function LiveCamera({ types, hint, read, onCode, onBroken }: Props): ReactNode {
   const { t } = useTranslation();
-  const { haptics } = useServices();
+  const { haptics, now } = useServices();
   const [torch, setTorch] = useState(false);
   const [isConfirmed] = useState(createReadFilter);
 
@@ -31,7 +31,7 @@ export function LiveCamera({ types, hint, read, onCode, onBroken }: Props): Reac
 
   function handleRead({ type, data }: BarcodeScanningResult): void {
     const code = read(type, data);
-    if (code === null || !isConfirmed(code)) return;
+    if (code === null || !isConfirmed(code, now())) return;
     haptics.tick();
     latestOnCode.current(code);
   }

@@ -8,7 +8,7 @@ import { useFormats } from "@/contexts/language-context";
 import { priceOf, sizeAndYear, styleAndAbv } from "@/lib/describe";
 import { dotted } from "@/lib/dotted";
 import { useKratjeSelector } from "@/store";
-import { selectLists } from "@/store/listing";
+import { selectBeers } from "@/store/listing";
 import { LIST_ICONS } from "@/styles/icons";
 import { SPACE } from "@/styles/theme";
 import { useKratjeTheme } from "@/styles/themed";
@@ -56,14 +56,14 @@ function SharedRow({ beer, wished }: { beer: SharedBeer; wished: boolean }): Rea
 /** Someone else's beers. Which of them the user wishes for is worked out here, and never sent. */
 export function SharedBeers({ beers }: { beers: SharedBeer[] }): ReactNode {
   const { t } = useTranslation();
-  const wishes = useKratjeSelector(selectLists).wish.rows;
+  const own = useKratjeSelector(selectBeers);
   const rows = useMemo(() => {
-    const wanted = new Set(wishes.map(beerIdentity));
+    const wanted = new Set(own.filter(({ list }) => list === "wish").map(beerIdentity));
     // A wish jotted down without its brewery matches by name alone.
     const isWanted = (beer: SharedBeer): boolean =>
       [beer, { ...beer, brewery: null }].some((label) => wanted.has(beerIdentity(label)));
     return beers.map((beer, index) => ({ id: String(index), beer, wished: isWanted(beer) }));
-  }, [beers, wishes]);
+  }, [beers, own]);
   const count = rows.filter(({ wished }) => wished).length;
 
   return (

@@ -1,5 +1,12 @@
 import type { BatchDetails } from "@kratje/client/edits/batches";
-import { countField, currencyField, PLACES, sizeField, yearField } from "@kratje/schemas";
+import {
+  countField,
+  currencyField,
+  PLACES,
+  sizeField,
+  USUAL_SIZE_ML,
+  yearField,
+} from "@kratje/schemas";
 import type { TFunction } from "i18next";
 import { z } from "zod";
 import type { Formats } from "../formats";
@@ -33,7 +40,7 @@ export function batchTexts(
 ): BatchTexts {
   return {
     count: String(batch.count ?? 1),
-    size_ml: String(batch.size_ml ?? 330),
+    size_ml: String(batch.size_ml ?? USUAL_SIZE_ML),
     place: batch.place ?? usual.place,
     year: String(batch.year ?? ""),
     best_before: formats.typed.day(batch.best_before ?? null),

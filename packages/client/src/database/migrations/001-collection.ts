@@ -41,6 +41,7 @@ export const statements: string[] = [
     deleted integer not null
   ) strict`,
   `create index consumptions_by_batch on consumptions (batch_id)`,
+  `create index consumptions_by_time on consumptions (at, deleted, quantity)`,
   `create table adjustments (
     id text primary key not null,
     batch_id text not null,
@@ -52,6 +53,7 @@ export const statements: string[] = [
     deleted integer not null
   ) strict`,
   `create index adjustments_by_batch on adjustments (batch_id)`,
+  `create index adjustments_by_time on adjustments (at)`,
   `create table tastings (
     id text primary key not null,
     beer_id text not null,
@@ -92,6 +94,12 @@ export const statements: string[] = [
     record_key text not null,
     rejection text,
     unique (table_name, record_key)
+  ) strict`,
+  `create table tallies (
+    batch_id text primary key not null,
+    expected integer not null,
+    counted integer not null,
+    at text not null
   ) strict`,
   `create table catalog_cache (
     barcode text primary key not null,

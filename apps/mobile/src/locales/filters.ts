@@ -1,0 +1,79 @@
+import { bilingual } from "./bilingual";
+
+export const filters = bilingual({
+  en: {
+    title: "Filter",
+    find: "Find a shelf, style or brewery",
+    clear: "Clear filters",
+    nothing: "Nothing here passes these filters",
+    showAll: "Show without filters",
+    group: "Group",
+    pricedIn: "Priced in {{currency}}",
+    timing: "When to drink",
+    timings: {
+      ready: "Ready to drink",
+      due_soon: "Due soon",
+      past: "Past its date",
+      newly_ready: "Newly ready",
+    },
+    bands: {
+      free: "Under 1%",
+      light: "1–5%",
+      medium: "5–8%",
+      strong: "8–11%",
+      heavy: "11% and up",
+    },
+  },
+  nl: {
+    title: "Filteren",
+    find: "Zoek plank, stijl of brouwerij",
+    clear: "Filters wissen",
+    nothing: "Hier past niets bij deze filters",
+    showAll: "Toon zonder filters",
+    group: "Groep",
+    pricedIn: "Prijs in {{currency}}",
+    timing: "Wanneer drinken",
+    timings: {
+      ready: "Op dronk",
+      due_soon: "Bijna over datum",
+      past: "Over datum",
+      newly_ready: "Net op dronk",
+    },
+    bands: { free: "Onder 1%", light: "1–5%", medium: "5–8%", strong: "8–11%", heavy: "Vanaf 11%" },
+  },
+});
+
+export const sorting = bilingual({
+  en: {
+    title: "Sort by",
+    reverse: "Tap again to reverse",
+    ascending: "Sorted by {{field}}, ascending",
+    descending: "Sorted by {{field}}, descending",
+    by: {
+      name: "Name",
+      brewery: "Brewery",
+      abv: "ABV",
+      count: "Count",
+      year: "Year",
+      best_before: "Best before",
+      rating: "Rating",
+      added: "Date added",
+    },
+  },
+  nl: {
+    title: "Sorteren op",
+    reverse: "Tik nog eens om om te keren",
+    ascending: "Gesorteerd op {{field}}, oplopend",
+    descending: "Gesorteerd op {{field}}, aflopend",
+    by: {
+      name: "Naam",
+      brewery: "Brouwerij",
+      abv: "Alcohol",
+      count: "Aantal",
+      year: "Jaar",
+      best_before: "Houdbaar tot",
+      rating: "Waardering",
+      added: "Toegevoegd",
+    },
+  },
+});

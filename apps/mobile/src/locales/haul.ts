@@ -1,0 +1,36 @@
+import { bilingual } from "./bilingual";
+
+export const haul = bilingual({
+  en: {
+    title: "Unpack a haul",
+    summary: "Scan many bottles, then save once",
+    onTray_one: "{{count, number}} bottle is waiting on your tray",
+    onTray_other: "{{count, number}} bottles are waiting on your tray",
+    hint: "Show the bottles one by one",
+    review_one: "Review {{count, number}} bottle",
+    review_other: "Review {{count, number}} bottles",
+    tray: "Your tray",
+    empty: "Your tray is empty",
+    unknown: "Needs a name",
+    leavesList: "Moves from {{list}} to Stock",
+    unnamedStay: "Tap a bottle to name it. Until then it stays on the tray.",
+    save_one: "Put {{count, number}} bottle in Stock",
+    save_other: "Put {{count, number}} bottles in Stock",
+  },
+  nl: {
+    title: "Kratje uitpakken",
+    summary: "Scan veel flessen en sla ze in één keer op",
+    onTray_one: "Er wacht nog {{count, number}} gescande fles",
+    onTray_other: "Er wachten nog {{count, number}} gescande flessen",
+    hint: "Laat de flessen een voor een zien",
+    review_one: "Bekijk {{count, number}} fles",
+    review_other: "Bekijk {{count, number}} flessen",
+    tray: "Gescande flessen",
+    empty: "Er wachten geen flessen meer",
+    unknown: "Nog geen naam",
+    leavesList: "Gaat van {{list}} naar Voorraad",
+    unnamedStay: "Tik op een fles om die een naam te geven. Tot dan blijft hij hier wachten.",
+    save_one: "Zet {{count, number}} fles in Voorraad",
+    save_other: "Zet {{count, number}} flessen in Voorraad",
+  },
+});

@@ -1,0 +1,46 @@
+import { bilingual } from "./bilingual";
+
+export const history = bilingual({
+  en: {
+    title: "History",
+    summary: "What came and went, with Undo",
+    takenOutIn: "Taken out in {{month}}",
+    empty: "Nothing has happened yet",
+    emptyAdvice: "Bottles that you add, take out, move, count or trade show up here.",
+    drunk: "Took out {{count, number}}",
+    gifted: "Gave away {{count, number}}",
+    poured_out: "Poured out {{count, number}}",
+    added: "Added {{count, number}}",
+    counted: "Counted {{count, number}}",
+    moved: "Moved {{count, number}} to {{to}}",
+    tradedAway: "Traded away {{count, number}}",
+    tradedFor: "Got {{count, number}} in a trade",
+    removed: "Deleted a batch",
+    undone: "Undone",
+    undoThis: "Undo: {{what}}",
+    undoQuestion: "Undo this?",
+    undoEffect:
+      "{{name}} will be counted as if “{{what}}” never happened. What came after it stays, a later count too.",
+  },
+  nl: {
+    title: "Geschiedenis",
+    summary: "Wat erbij kwam en eraf ging",
+    takenOutIn: "Gepakt in {{month}}",
+    empty: "Er is nog niets gebeurd",
+    emptyAdvice: "Hier zie je de flessen die je toevoegt, pakt, verplaatst, telt of ruilt.",
+    drunk: "{{count, number}} gepakt",
+    gifted: "{{count, number}} weggegeven",
+    poured_out: "{{count, number}} weggegoten",
+    added: "{{count, number}} toegevoegd",
+    counted: "{{count, number}} geteld",
+    moved: "{{count, number}} verplaatst naar {{to}}",
+    tradedAway: "{{count, number}} weggeruild",
+    tradedFor: "{{count, number}} gekregen bij een ruil",
+    removed: "Partij verwijderd",
+    undone: "Ongedaan gemaakt",
+    undoThis: "Ongedaan maken: {{what}}",
+    undoQuestion: "Dit ongedaan maken?",
+    undoEffect:
+      "{{name}} wordt geteld alsof ‘{{what}}’ nooit is gebeurd. Wat daarna kwam blijft staan, ook een latere telling.",
+  },
+});

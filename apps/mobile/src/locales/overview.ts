@@ -1,0 +1,43 @@
+import { bilingual } from "./bilingual";
+
+export const overview = bilingual({
+  en: {
+    title: "Overview",
+    empty: "Nothing to count yet",
+    emptyAdvice: "Once you have bottles, this shows what they are worth and which to drink first.",
+    litres: "Litres",
+    inStock: "in Stock",
+    value: "Value",
+    priced_one: "of {{count, number}} priced bottle",
+    priced_other: "of {{count, number}} priced bottles",
+    timely: { due_soon: "Drink soon", past: "Past its date", newly_ready: "Newly ready" },
+    today: "Today",
+    days_one: "{{count}} day",
+    days_other: "{{count}} days",
+    byPlace: "By place",
+    byStyle: "By style",
+    byYear: "By year",
+    perMonth: "Taken out per month",
+    topRated: "Top rated",
+  },
+  nl: {
+    title: "Overzicht",
+    empty: "Nog niets te tellen",
+    emptyAdvice:
+      "Zodra je flessen hebt, zie je hier wat ze waard zijn en welke het eerst op moeten.",
+    litres: "Liters",
+    inStock: "op voorraad",
+    value: "Waarde",
+    priced_one: "van {{count, number}} fles met een prijs",
+    priced_other: "van {{count, number}} flessen met een prijs",
+    timely: { due_soon: "Binnenkort drinken", past: "Over datum", newly_ready: "Net op dronk" },
+    today: "Vandaag",
+    days_one: "{{count}} dag",
+    days_other: "{{count}} dagen",
+    byPlace: "Per plek",
+    byStyle: "Per stijl",
+    byYear: "Per jaar",
+    perMonth: "Gepakt per maand",
+    topRated: "Best gewaardeerd",
+  },
+});

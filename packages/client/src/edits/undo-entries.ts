@@ -1,0 +1,48 @@
+import { compareEntries, replayCounts, totalBottles, touches } from "@kratje/rules/counts";
+import { type Adjustment, type LedgerEntry, Refusal } from "@kratje/schemas";
+import type { Edit } from "../cellar/edit";
+import { readBatchesOf, readById, readLedgerOf, readOrRefuse } from "../queries/records";
+import { undoRemovals } from "./batches";
+import { strikeOut } from "./ledger";
+
+/** Bottles that were moved and then drunk can't go back: that would make them anew. */
+async function takeBackMove(
+  edit: Edit,
+  move: Adjustment,
+  targetId: string,
+  others: LedgerEntry[],
+): Promise<void> {
+  const ofTarget = others.filter((entry) => touches(entry, targetId));
+  if (ofTarget.some((entry) => compareEntries(entry, move) > 0))
+    throw new Refusal("cannot_undo_move");
+  // A batch that was made for this move goes with it.
+  if (ofTarget.length === 0)
+    await edit.revise("batches", await readById(edit.db, "batches", [targetId]), { deleted: true });
+}
+
+async function undoEntry(edit: Edit, entry: LedgerEntry): Promise<void> {
+  if (entry.reason === "traded") throw new Refusal("cannot_undo_trade");
+  if (entry.reason === "removed") return undoRemovals(edit, [entry]);
+
+  const beer = await readOrRefuse(
+    edit.db,
+    "beers",
+    (await readOrRefuse(edit.db, "batches", entry.batch_id)).beer_id,
+  );
+  const batches = await readBatchesOf(edit.db, [beer.id]);
+  const others = (await readLedgerOf(edit.db, batches)).filter(
+    ({ id, deleted }) => !deleted && id !== entry.id,
+  );
+  if ("kind" in entry && entry.to_batch_id)
+    await takeBackMove(edit, entry, entry.to_batch_id, others);
+
+  // A beer that went to Done with its last bottle comes back to Stock with it.
+  const refilled =
+    totalBottles(batches) === 0 && [...replayCounts(others).values()].some((count) => count > 0);
+  if (refilled && beer.list === "done") await edit.revise("beers", [beer], { list: "stock" });
+  await strikeOut(edit, [entry]);
+}
+
+export async function undoEntries(edit: Edit, entries: readonly LedgerEntry[]): Promise<void> {
+  for (const entry of entries) await undoEntry(edit, entry);
+}

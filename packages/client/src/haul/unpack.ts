@@ -1,0 +1,63 @@
+import { beerIdentity } from "@kratje/rules/beer-identity";
+import { sortKey } from "@kratje/rules/text";
+import { type Beer, type Label, labelSchema, type Place } from "@kratje/schemas";
+import type { Edit } from "../cellar/edit";
+import { addBatch } from "../edits/batches";
+import { addBeer, editBeer } from "../edits/beers";
+import { addBottles } from "../edits/bottles";
+import { findTwin } from "../edits/moving";
+import { readById } from "../queries/records";
+import { changeTrayItem, readTray } from "./tray";
+
+const UNDESCRIBED = {
+  year: null,
+  price_cents: null,
+  currency: null,
+  best_before: null,
+  drink_from: null,
+  shelf: null,
+  note: null,
+};
+
+async function findNamesake({ db }: Edit, label: Label): Promise<Beer | undefined> {
+  const listed = await db
+    .selectFrom("listings")
+    .select("id")
+    .where("sort_key", "=", sortKey(label.name))
+    .execute();
+  const beers = await readById(
+    db,
+    "beers",
+    listed.map(({ id }) => id),
+  );
+  return beers.find((beer) => beerIdentity(beer) === beerIdentity(label));
+}
+
+async function stockBeerFor(
+  edit: Edit,
+  barcode: string,
+  label: Label,
+  own: Beer | undefined,
+): Promise<string> {
+  const beer = own ?? (await findNamesake(edit, label));
+  if (!beer)
+    return addBeer(edit, { ...labelSchema.parse(label), barcode, list: "stock", notes: null });
+  await editBeer(edit, beer.id, { list: "stock", ...(beer.barcode === null && { barcode }) });
+  return beer.id;
+}
+
+/** Puts the tray's bottles in Stock, and says how many. Those that still lack a name stay on it. */
+export async function unpackTray(edit: Edit, place: Place): Promise<number> {
+  let unpacked = 0;
+  for (const { barcode, label, own, count, size_ml } of await readTray(edit.db, edit.state.tray)) {
+    if (!label) continue;
+    const beerId = await stockBeerFor(edit, barcode, label, own);
+    const bottles = { ...UNDESCRIBED, size_ml, place, count };
+    const twin = await findTwin(edit, beerId, bottles);
+    await (twin ? addBottles(edit, twin.id, count) : addBatch(edit, beerId, bottles));
+    await changeTrayItem(edit, barcode, { count: 0 });
+    unpacked += count;
+  }
+  await edit.remember({ lastPlace: place });
+  return unpacked;
+}
