@@ -3,7 +3,11 @@ import { addBatch, deleteBatches, editBatch } from "@kratje/client/edits/batches
 import { addBeer, deleteBeers } from "@kratje/client/edits/beers";
 import { addBottles, takeOut } from "@kratje/client/edits/bottles";
 import { renameGroup } from "@kratje/client/edits/groups";
+import { moveBottles } from "@kratje/client/edits/moving";
 import type { Undo } from "@kratje/client/edits/undo";
+import { undoEntries } from "@kratje/client/edits/undo-entries";
+import { readHistory } from "@kratje/client/queries/history";
+import { applyStockTake, tally } from "@kratje/client/stock-take/stock-take";
 import type { Batch, Group } from "@kratje/schemas";
 import { batchDetails, beerDetails } from "../support/cellar-samples";
 import type { TrueCellar } from "./true-cellar";
@@ -16,6 +20,8 @@ interface Scene {
   batch: Batch;
   group: Group;
   amount: number;
+  /** The counts of this device's stock-take, by batch. */
+  tallies: Map<string, () => void>;
 }
 
 /** Does something on a device and in the true cellar alike. Returns the same for its Undo, if any. */
@@ -25,6 +31,22 @@ const both =
   (undo: Undo, forget: () => void): Undo =>
   (edit) =>
     undo(edit).then(forget);
+
+async function removing({ edit, truth }: Scene, batchIds: string[], undo: Undo): Promise<Undo> {
+  const forgetters: (() => void)[] = [];
+  for (const batchId of batchIds) {
+    const { id } = await edit.db
+      .selectFrom("adjustments")
+      .select("id")
+      .where("batch_id", "=", batchId)
+      .orderBy("at", "desc")
+      .executeTakeFirstOrThrow();
+    const forget = truth.set([batchId], 0);
+    truth.removals.set(id, forget);
+    forgetters.push(forget);
+  }
+  return both(undo, () => forgetters.forEach((forget) => forget()));
+}
 
 export const DEEDS = {
   async "take out"({ edit, truth, batch, amount }) {
@@ -51,11 +73,41 @@ export const DEEDS = {
   },
   "edit a price": ({ edit, batch, amount }) =>
     editBatch(edit, batch.id, { price_cents: amount * 100 }),
-  "delete a batch": async ({ edit, truth, batch }) =>
-    both(await deleteBatches(edit, [batch.id]), truth.set([batch.id], 0)),
-  async "delete a beer"({ edit, truth, batch, batches }) {
+  "delete a batch": async (scene) =>
+    removing(scene, [scene.batch.id], await deleteBatches(scene.edit, [scene.batch.id])),
+  async "delete a beer"(scene) {
+    const { edit, batch, batches } = scene;
     const seen = batches.filter(({ beer_id }) => beer_id === batch.beer_id).map(({ id }) => id);
-    return both(await deleteBeers(edit, [batch.beer_id]), truth.set(seen, 0));
+    return removing(scene, seen, await deleteBeers(edit, [batch.beer_id]));
+  },
+  async "undelete from History"({ edit, truth }) {
+    const { lines } = await readHistory(edit.db, {}, 100);
+    const entry = lines.find(({ entry }) => entry.reason === "removed" && !entry.deleted)?.entry;
+    if (!entry) return;
+    await undoEntries(edit, [entry]);
+    truth.removals.get(entry.id)?.();
+  },
+  async "move some"({ edit, truth, batch, amount }) {
+    const quantity = Math.min(amount, batch.count);
+    if (quantity === 0) return;
+    const undo = await moveBottles(edit, batch.id, quantity, {
+      place: batch.place === "fridge" ? "stash" : "fridge",
+      shelf: null,
+    });
+    const target = (await readHistory(edit.db, { beerId: batch.beer_id }, 1)).lines[0]?.target;
+    if (quantity === batch.count || !target) return undo;
+    // The other batch goes on existing, also if the move is undone.
+    truth.change(target.id, 0);
+    return both(undo, truth.move(batch.id, target.id, quantity));
+  },
+  async "count in a stock-take"({ edit, truth, batch, amount, tallies }) {
+    await tally(edit, batch.id, amount);
+    tallies.set(batch.id, truth.tally(batch.id, amount));
+  },
+  async "apply the stock-take"({ edit, tallies }) {
+    await applyStockTake(edit);
+    tallies.forEach((apply) => apply());
+    tallies.clear();
   },
   async "rename the group"({ edit, truth, group }) {
     truth.groupName = edit.newId();

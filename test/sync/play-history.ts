@@ -3,13 +3,19 @@ import { addGroup } from "@kratje/client/edits/groups";
 import type { Undo } from "@kratje/client/edits/undo";
 import { readCollection } from "@kratje/client/queries/records";
 import { batchShows } from "@kratje/rules/visibility";
-import { isRefusal } from "@kratje/schemas";
+import { type ErrorCode, isRefusal } from "@kratje/schemas";
 import { stockBeer } from "../support/cellar-samples";
 import type { RealBackend } from "../support/real-backend";
 import { OFFLINE, RELIABLE, syncAround, TestDevice } from "../support/test-device";
 import { DEEDS } from "./deeds";
 import type { Act, Fate, History } from "./histories";
 import { TrueCellar } from "./true-cellar";
+
+const unless =
+  (expected: ErrorCode) =>
+  (error: unknown): void => {
+    if (!isRefusal(error, expected)) throw error;
+  };
 
 /** Plays a history on three devices of one new account, then lets them all sync in peace. */
 export async function playHistory(
@@ -19,12 +25,15 @@ export async function playHistory(
   const email = `${randomUUID()}@example.com`;
   const truth = new TrueCellar();
   const undos = new Map<TestDevice, Undo | void>();
+  const stockTakes = new Map<TestDevice, Map<string, () => void>>();
   const delayed: (() => Promise<Response>)[] = [];
 
   async function perform(device: TestDevice, { deed, pick, amount }: Act): Promise<void> {
     backend.clock.advance(history.pauseMs);
+    const tallies = stockTakes.get(device) ?? new Map();
+    stockTakes.set(device, tallies);
     const undo = await device.cellar.write(async (edit) => {
-      if (deed === "undo") return undos.get(device)?.(edit);
+      if (deed === "undo") return undos.get(device)?.(edit).catch(unless("cannot_undo_move"));
       const {
         batches: all,
         groups: [group],
@@ -34,7 +43,7 @@ export async function playHistory(
         all.filter((batch) => batch.id === id && batchShows(batch)),
       );
       const batch = batches[pick % batches.length];
-      return batch && group && DEEDS[deed]({ edit, truth, batches, batch, group, amount });
+      return batch && group && DEEDS[deed]({ edit, truth, batches, batch, group, amount, tallies });
     });
     undos.set(device, undo);
   }
@@ -52,9 +61,7 @@ export async function playHistory(
       if (fate !== "arrives") await perform(device, fate);
       return answer;
     };
-    await device.sync().catch((error: unknown) => {
-      if (!isRefusal(error, "unreachable")) throw error;
-    });
+    await device.sync().catch(unless("unreachable"));
     device.network = RELIABLE;
   }
 

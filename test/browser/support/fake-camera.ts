@@ -11,6 +11,8 @@ export type Symbology = "ean13" | "ean8" | "upca" | "upce" | "qrcode";
 /** Chromium opens the video when the camera starts, so call these before opening the scanner. */
 export interface FakeCamera {
   showBarcode(symbology: Symbology, text: string): Promise<void>;
+  /** Turns the barcode in view into another of the same size, while the camera runs. */
+  swapBarcode(symbology: Symbology, text: string): Promise<void>;
   showPicture(png: Buffer): Promise<void>;
   showNothing(): Promise<void>;
   deny(): Promise<void>;
@@ -29,6 +31,10 @@ export function fakeCamera(page: Page, videoFile: string): FakeCamera {
     showPicture,
     showBarcode: async (bcid, text) =>
       showPicture(await drawBarcode({ bcid, text, ...ON_A_LABEL })),
+    swapBarcode: async (bcid, text) =>
+      writeFile(videoFile, stillVideo(await drawBarcode({ bcid, text, ...ON_A_LABEL })), {
+        flag: "r+",
+      }),
     showNothing: () => showPicture(PNG.sync.write(new PNG({ width: 640, height: 480 }))),
     async deny() {
       await page.context().clearPermissions();
