@@ -8,6 +8,8 @@ export const LIMITS = {
   abv: 70,
   rating: 5,
   priceCents: 999_999_999,
+  /** Of a file to import, also once unpacked. Kratje's own export may be larger. */
+  fileBytes: 50_000_000,
   pushRecords: 2000,
   pushBytes: 5_000_000,
   /** How far ahead of the server's clock a pushed stamp may lie. */

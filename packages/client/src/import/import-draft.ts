@@ -1,0 +1,107 @@
+import type { Draft, DraftBeer } from "@kratje/rules/import/drafts";
+import type { PlannedGroup } from "@kratje/rules/import/group-plan";
+import { type ImportPlan, planImport, type PlannedBeer } from "@kratje/rules/import/import-plan";
+import { type Batch, type Beer, LISTS, type Tasting } from "@kratje/schemas";
+import type { Edit } from "../cellar/edit";
+import { deleteBatches } from "../edits/batches";
+import { deleteBeers } from "../edits/beers";
+import { addGroup, addToGroup, deleteGroup, removeFromGroup } from "../edits/groups";
+import { logAdjustments } from "../edits/ledger";
+import type { Undo } from "../edits/undo";
+import { readById, readCollection } from "../queries/records";
+import { inSteps, type OnProgress } from "./progress";
+
+const idsOf = (records: readonly { id: string }[]): string[] => records.map(({ id }) => id);
+
+async function moveToStock(edit: Edit, beers: readonly Beer[]): Promise<Undo> {
+  await edit.revise("beers", beers, { list: "stock" });
+  return async (later) => {
+    for (const list of LISTS) {
+      const ids = idsOf(beers.filter((beer) => beer.list === list));
+      await later.revise("beers", await readById(later.db, "beers", ids), { list });
+    }
+  };
+}
+
+async function addBeers(
+  edit: Edit,
+  additions: readonly PlannedBeer[],
+  newIds: Map<DraftBeer, string>,
+): Promise<Undo> {
+  const now = edit.stamp();
+  const fresh = () => ({ id: edit.newId(), updated_at: now, deleted: false });
+  const beers: Beer[] = [];
+  const restocked: Beer[] = [];
+  const batches: Batch[] = [];
+  const tastings: Tasting[] = [];
+
+  for (const { draft, held, list, ...gains } of additions) {
+    const beer = held ?? { ...draft.details, ...fresh(), created_at: now };
+    if (!held) {
+      beers.push(beer);
+      newIds.set(draft, beer.id);
+    } else if (held.list !== list) restocked.push(held);
+    for (const { details } of gains.batches)
+      batches.push({ ...details, ...fresh(), beer_id: beer.id });
+    for (const tasting of gains.tastings)
+      tastings.push({ ...tasting, ...fresh(), beer_id: beer.id, at: tasting.at ?? now });
+  }
+
+  await edit.save("beers", beers);
+  await edit.save("batches", batches);
+  await logAdjustments(
+    edit,
+    batches.map((batch) => ({ batch, kind: "set", quantity: batch.count, reason: "added" })),
+  );
+  await edit.save("tastings", tastings);
+  const moveBack = await moveToStock(edit, restocked);
+
+  const added = { beers: idsOf(beers), batches: idsOf(batches), tastings: idsOf(tastings) };
+  return async (later) => {
+    await deleteBatches(later, added.batches);
+    await deleteBeers(later, added.beers);
+    const tasted = await readById(later.db, "tastings", added.tastings);
+    await later.revise("tastings", tasted, { deleted: true });
+    await moveBack(later);
+  };
+}
+
+async function fillGroup(
+  edit: Edit,
+  { name, heldId, members }: PlannedGroup,
+  newIds: ReadonlyMap<DraftBeer, string>,
+): Promise<Undo> {
+  const groupId = heldId ?? (await addGroup(edit, name));
+  const beerIds = members.flatMap((beer) =>
+    typeof beer === "string" ? beer : (newIds.get(beer) ?? []),
+  );
+  await addToGroup(edit, groupId, beerIds);
+  return async (later) => {
+    await removeFromGroup(later, groupId, beerIds);
+    if (!heldId) await deleteGroup(later, groupId);
+  };
+}
+
+/** Plans afresh inside the transaction, since a sync may have come in since the preview. */
+export async function importDraft(
+  edit: Edit,
+  draft: Draft,
+  { addRepeats = false, onProgress }: { addRepeats?: boolean; onProgress?: OnProgress } = {},
+): Promise<{ plan: ImportPlan; undo: Undo }> {
+  const plan = await planImport(draft, await readCollection(edit.db), addRepeats);
+  const newIds = new Map<DraftBeer, string>();
+  const undos: Undo[] = [];
+  await inSteps(
+    plan.additions,
+    async (step) => undos.push(await addBeers(edit, step, newIds)),
+    (done) => onProgress?.(done / plan.additions.length),
+  );
+  for (const group of plan.groups) undos.push(await fillGroup(edit, group, newIds));
+
+  return {
+    plan,
+    async undo(later) {
+      for (const undo of undos) await undo(later);
+    },
+  };
+}
