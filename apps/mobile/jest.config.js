@@ -2,6 +2,7 @@
 const NEED_BABEL = [
   "@?react-native",
   "@?expo",
+  "@exodus/bytes",
   "@material/material-color-utilities",
   "@reduxjs",
   "@sentry",

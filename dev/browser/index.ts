@@ -7,6 +7,7 @@ import { openSqlite } from "@/device/sqlite";
 import { startKratje } from "@/start";
 import { installBarcodeDecoder } from "./barcode-decoder";
 import { BrowserFrame } from "./browser-frame";
+import { chooseFile } from "./choose-file";
 import { downloadFile } from "./download-file";
 import { localVault } from "./local-vault";
 import { serverUrl } from "./server-url";
@@ -27,6 +28,7 @@ startKratje(
     watchConnection,
     clipboard: systemClipboard,
     Pager: TabViewPager,
+    pickFile: chooseFile,
     shareFile: downloadFile,
     shareText: async (text) => prompt("A phone would open its share sheet with:", text),
     openSystemSettings: explainSiteSettings,

@@ -6,6 +6,7 @@ import { systemClipboard } from "./clipboard";
 import { watchConnection } from "./connection";
 import { phoneHaptics } from "./haptics";
 import { NativePager } from "./native-pager";
+import { pickFile } from "./pick-file";
 import { startCrashReporting } from "./sentry";
 import type { DeviceServices } from "./services";
 import { shareFile } from "./share-file";
@@ -29,6 +30,7 @@ export function phoneServices({ apiUrl, sentryDsn }: PhoneSettings): DeviceServi
     watchConnection,
     clipboard: systemClipboard,
     Pager: NativePager,
+    pickFile,
     shareFile,
     shareText: (message) => Share.share({ message }),
     openSystemSettings: openSettings,

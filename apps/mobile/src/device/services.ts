@@ -1,6 +1,7 @@
 import type { TokenVault } from "@kratje/client/account/session";
 import type { ServerAddress } from "@kratje/client/api/server";
 import type { SqlConnection } from "@kratje/client/database/connection";
+import type { PickedFile } from "@kratje/rules/import/open-file";
 import type { ComponentType, ReactElement } from "react";
 
 export interface PagerProps {
@@ -44,6 +45,8 @@ export interface DeviceServices {
   watchConnection(onChange: (online: boolean) => void): () => void;
   clipboard: Clipboard;
   Pager: ComponentType<PagerProps>;
+  /** Null if the user chooses none. */
+  pickFile(): Promise<PickedFile | null>;
   shareFile(file: TextFile): Promise<void>;
   shareText(text: string): Promise<unknown>;
   openSystemSettings(): Promise<void>;

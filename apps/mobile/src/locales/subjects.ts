@@ -10,6 +10,7 @@ export * from "./form";
 export * from "./groups";
 export * from "./haul";
 export * from "./history";
+export * from "./import";
 export * from "./lists";
 export * from "./overview";
 export * from "./scan";

@@ -33,6 +33,7 @@ export async function launchApp({
       write: jest.fn().mockResolvedValue(undefined),
     },
     Pager: NativePager,
+    pickFile: jest.fn().mockResolvedValue(null),
     shareFile: jest.fn().mockResolvedValue(undefined),
     shareText: jest.fn().mockResolvedValue(undefined),
     openSystemSettings: jest.fn().mockResolvedValue(undefined),

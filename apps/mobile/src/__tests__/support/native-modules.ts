@@ -13,3 +13,10 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: box(72),
   };
 });
+
+// Where it finds Node's Buffer, this library counts on Node's TextDecoder too, which Expo has
+// replaced. A phone has no Buffer, so it loads without one here, and decodes as it does there.
+const { Buffer } = globalThis;
+globalThis.Buffer = undefined;
+jest.requireActual("@exodus/bytes/encoding-lite.js");
+globalThis.Buffer = Buffer;

@@ -15,13 +15,22 @@ const CURRENCIES = (
 ).split(" ");
 
 export function CurrencyEntry(): ReactNode {
+  const { value, change } = useEntry();
+  return <CurrencyButton value={value} onChange={change} />;
+}
+
+interface Props {
+  value: string;
+  onChange(currency: string): void;
+}
+
+export function CurrencyButton({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { value, change } = useEntry();
   const [choosing, setChoosing] = useState(false);
 
   function choose(currency: string): void {
-    change(currency);
+    onChange(currency);
     setChoosing(false);
   }
 

@@ -9,6 +9,7 @@ import { useCellar } from "@/contexts/cellar-context";
 import { useFormats } from "@/contexts/language-context";
 import { useServices } from "@/contexts/services-context";
 import { useAttempt } from "@/hooks/use-attempt";
+import { LinkRow } from "../LinkRow";
 import { RowPanel } from "../Panel";
 import { Row } from "../Row";
 import { Section } from "../Section";
@@ -55,6 +56,12 @@ export function ExportSection(): ReactNode {
   return (
     <Section title={t("settings.collection")}>
       <RowPanel>
+        <LinkRow
+          href="/import"
+          icon="file-import-outline"
+          title={t("importing.entry")}
+          details={[t("importing.entryUse")]}
+        />
         <ExportRow kind="json" />
         <ExportRow kind="csv" />
       </RowPanel>

@@ -1,0 +1,58 @@
+import type { Undo } from "@kratje/client/edits/undo";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useCellar } from "@/contexts/cellar-context";
+import { useNotify } from "@/contexts/notice-context";
+import { useAttempt } from "@/hooks/use-attempt";
+import { goBack } from "@/lib/go-back";
+import { ActionButton } from "../ActionButton";
+import { Problem } from "../Problem";
+import { Screen } from "../Screen";
+import { Signpost } from "../Signpost";
+
+export interface ImportResult {
+  title: string;
+  amounts: string;
+  undo?: Undo;
+}
+
+export function ImportEnd({
+  result: { title, amounts, undo },
+}: {
+  result: ImportResult;
+}): ReactNode {
+  const { t } = useTranslation();
+  const cellar = useCellar();
+  const notify = useNotify();
+  const { run, busy, failure } = useAttempt();
+
+  async function takeBack(change: Undo): Promise<void> {
+    await cellar.write(change);
+    notify({ text: t("importing.undone") });
+    goBack();
+  }
+
+  function showLists(): void {
+    // A wrong import often only shows in the lists, so Undo comes along.
+    if (undo) notify({ text: title, undo });
+    router.dismissTo("/");
+  }
+
+  return (
+    <Screen title={t("importing.title")}>
+      <Signpost icon="check" title={title} text={amounts}>
+        <ActionButton label={t("common.toLists")} disabled={busy} onPress={showLists} />
+        {undo && (
+          <ActionButton
+            tone="quiet"
+            label={t("importing.undo")}
+            busy={busy}
+            onPress={() => run(() => takeBack(undo))}
+          />
+        )}
+        <Problem>{failure}</Problem>
+      </Signpost>
+    </Screen>
+  );
+}
