@@ -120,6 +120,13 @@ export class Collector {
     await expect(this.text("Up to date")).toBeVisible();
   }
 
+  /** On the import screen: answers the file picker with this file. */
+  async chooseFile(name: string, content: string | Uint8Array): Promise<void> {
+    const chooser = this.page.waitForEvent("filechooser");
+    await this.tap(/^Choose (a|another) file$/);
+    await (await chooser).setFiles({ name, mimeType: "", buffer: Buffer.from(content) });
+  }
+
   /** Restarts the app on Settings, and returns the exported file's text. */
   async exportAs(kind: "JSON" | "CSV"): Promise<string> {
     await this.page.goto("/settings");
