@@ -20,7 +20,6 @@ export interface ReadRow {
 
 /** No number, date or keyword is longer, and patterns are slow on what is. */
 const LONGEST_VALUE = 60;
-const FULL_WIDTH = /[\uff01-\uff5e]+/g;
 const FREE_TEXT: Field[] = [
   "name",
   "brewery",
@@ -32,6 +31,10 @@ const FREE_TEXT: Field[] = [
   "tasting_note",
   "group",
 ];
+
+/** Full-width digits and signs as plain ones. */
+const narrowed = (text: string): string =>
+  text.replace(/[\uff01-\uff5e]+/g, (wide) => wide.normalize("NFKC"));
 
 export function foreignText(cell = ""): string {
   const text = cell.trim();
@@ -62,7 +65,7 @@ export function rowReader(
     const texts = (): string[] =>
       sheet.rows
         .slice(bodyStart(layout))
-        .map((cells) => textOf(cells[position]))
+        .map((cells) => narrowed(textOf(cells[position])))
         .filter(Boolean);
     const read = COLUMN_READERS[field]({ header, texts, source, choices, thisYear });
     if (FREE_TEXT.includes(field)) return read;
@@ -71,8 +74,7 @@ export function rowReader(
     const known = new Map<string, Verdict<unknown>>();
     return (text) => {
       if (text.length > LONGEST_VALUE) return { cause: "unreadable" };
-      const verdict =
-        known.get(text) ?? read(text.replace(FULL_WIDTH, (wide) => wide.normalize("NFKC")));
+      const verdict = known.get(text) ?? read(narrowed(text));
       known.set(text, verdict);
       return verdict;
     };
