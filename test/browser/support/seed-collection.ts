@@ -1,4 +1,5 @@
-import { type ListedBeer, readListing } from "@kratje/client/queries/listing";
+import { readListing } from "@kratje/client/queries/listing";
+import type { ListedBeer } from "@kratje/rules/listing";
 import { type Collection, TABLES } from "@kratje/schemas";
 import { expect, type Page } from "@playwright/test";
 import { openTestCellar } from "../../support/cellar-samples";

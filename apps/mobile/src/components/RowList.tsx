@@ -36,6 +36,7 @@ export function RowList<T extends { id: string }>({
     <WhileInView>
       <FlashList
         ref={ref}
+        tabIndex={0}
         data={rows}
         keyExtractor={idOf}
         renderItem={renderItem}

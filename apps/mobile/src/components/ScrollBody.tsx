@@ -9,7 +9,7 @@ interface Props extends PropsWithChildren {
 
 export function ScrollBody({ banner, children }: Props): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
       {banner}
       <View style={styles.body}>{children}</View>
     </ScrollView>

@@ -20,7 +20,11 @@ export function Signpost({ icon, title, text, colors, children }: Props): ReactN
   };
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.page}
+    >
       <View style={[styles.disc, { backgroundColor: badge }]}>
         <Icon source={icon} size={42} color={ink} />
       </View>

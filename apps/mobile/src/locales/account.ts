@@ -47,7 +47,7 @@ export const account = bilingual({
     eraseToo: "Wis ook de collectie op deze telefoon",
     eraseOn: "Er blijft niets over. Exporteer eerst als je een kopie wilt.",
     eraseOff: "Laat dit uit om zonder account verder te gaan.",
-    typeWord: "Typ DELETE ter bevestiging",
+    typeWord: "Typ hier DELETE",
     wordMissing: "Typ het woord DELETE.",
     deleteNow: "Verwijder mijn account",
     deleted: "Je account is verwijderd.",

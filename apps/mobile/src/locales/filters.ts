@@ -3,7 +3,7 @@ import { bilingual } from "./bilingual";
 export const filters = bilingual({
   en: {
     title: "Filter",
-    find: "Find a shelf, style or brewery",
+    find: "Shelf, style or brewery",
     clear: "Clear filters",
     nothing: "Nothing here passes these filters",
     showAll: "Show without filters",
@@ -26,7 +26,7 @@ export const filters = bilingual({
   },
   nl: {
     title: "Filteren",
-    find: "Zoek plank, stijl of brouwerij",
+    find: "Plank, stijl, brouwerij",
     clear: "Filters wissen",
     nothing: "Hier past niets bij deze filters",
     showAll: "Toon zonder filters",

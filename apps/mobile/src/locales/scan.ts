@@ -22,7 +22,7 @@ export const scan = bilingual({
     hint: "Richt de camera op de streepjescode",
     torchOn: "Zaklamp aanzetten",
     torchOff: "Zaklamp uitzetten",
-    typeBarcode: "Of typ de streepjescode",
+    typeBarcode: "Of typ de cijfers",
     lookUp: "Opzoeken",
     denied: "Kratje heeft de camera nodig om te scannen",
     deniedAdvice:

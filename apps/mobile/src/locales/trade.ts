@@ -75,7 +75,7 @@ export const trade = bilingual({
     youGive: "Je geeft",
     youGot: "Gekregen",
     youGave: "Gegeven",
-    inReturn: "Flessen teruggeven",
+    inReturn: "Zelf ook flessen geven",
     accept: "Accepteren",
     reject: "Afwijzen",
     confirm: "Bevestigen",
