@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules.
+import "intl-pluralrules";
 import { phoneServices } from "@/device/phone-services";
 import { startKratje } from "@/start";
 

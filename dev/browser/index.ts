@@ -31,7 +31,13 @@ startKratje(
     pickFile: chooseFile,
     shareFile: downloadFile,
     shareText: async (text) => prompt("A phone would open its share sheet with:", text),
+    clearCachedFiles: () => Promise.resolve(),
     openSystemSettings: explainSiteSettings,
+    applyTheme: (theme) =>
+      document.documentElement.style.setProperty(
+        "color-scheme",
+        theme === "system" ? "light dark" : theme,
+      ),
     haptics: { tick: () => undefined, success: () => undefined },
     crashes: { report: (error) => console.error("Crash report:", error) },
   },

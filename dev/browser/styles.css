@@ -49,7 +49,7 @@
 }
 
 /* A covered screen keeps its size, as on a phone. With none, a list finds that all its rows fit. */
-#root div[style*="display: none"] {
+#root div[style*="display: none"]:not([role]) {
   display: flex !important;
   visibility: hidden;
 }

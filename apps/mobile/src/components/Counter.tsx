@@ -2,6 +2,7 @@ import { readWhole } from "@kratje/rules/numbers";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
+import { useEchoed } from "@/hooks/use-echoed";
 import { CARD_RADIUS } from "@/styles/theme";
 import { themedStyles } from "@/styles/themed";
 import { IconAction } from "./IconAction";
@@ -18,6 +19,7 @@ interface Props {
 export function Counter({ label, value, min, max, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const echoed = useEchoed(value, onChange);
   const count = readWhole(value) ?? 0;
   const step = (by: number): void => onChange(String(Math.min(Math.max(count + by, min), max)));
 
@@ -35,8 +37,7 @@ export function Counter({ label, value, min, max, onChange }: Props): ReactNode 
         inputMode="numeric"
         selectTextOnFocus
         maxFontSizeMultiplier={1.4}
-        value={value}
-        onChangeText={onChange}
+        {...echoed}
         style={styles.count}
       />
       <IconAction

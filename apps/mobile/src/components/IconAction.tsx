@@ -1,22 +1,62 @@
-import type { ComponentProps, ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { IconButton } from "react-native-paper";
+import type { ReactNode } from "react";
+import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { Icon } from "react-native-paper";
 import { useKratjeTheme } from "@/styles/themed";
 
-type Props = ComponentProps<typeof IconButton> & { label: string };
+interface Props {
+  icon: string;
+  label: string;
+  size?: number;
+  iconColor?: string;
+  containerColor?: string;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  onPress(): void;
+}
 
-export function IconAction({ label, style, ...button }: Props): ReactNode {
+/** Much lighter than Paper's icon button, which counts in a list that has one on every row. */
+export function IconAction({
+  icon,
+  label,
+  size = 24,
+  iconColor,
+  containerColor,
+  disabled,
+  style,
+  onPress,
+}: Props): ReactNode {
   const { colors } = useKratjeTheme();
+  const whilePressed = containerColor ? styles.dimmed : { backgroundColor: colors.surfaceDisabled };
   return (
-    <IconButton
-      iconColor={colors.onSurface}
-      accessibilityLabel={label}
-      style={[styles.button, style]}
-      {...button}
-    />
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed }) => [
+        styles.button,
+        { backgroundColor: containerColor },
+        style,
+        pressed && whilePressed,
+      ]}
+      onPress={() => onPress()}
+    >
+      <Icon
+        source={icon}
+        size={size}
+        color={disabled ? colors.onSurfaceDisabled : (iconColor ?? colors.onSurface)}
+      />
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { width: 48, height: 48, borderRadius: 24, margin: 0 },
+  button: {
+    alignItems: "center",
+    justifyContent: "center",
+    width: 48,
+    height: 48,
+    borderRadius: 24,
+    overflow: "hidden",
+  },
+  dimmed: { opacity: 0.7 },
 });

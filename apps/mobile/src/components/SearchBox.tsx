@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { Icon } from "react-native-paper";
+import { useEchoed } from "@/hooks/use-echoed";
 import { SPACE } from "@/styles/theme";
 import { themedStyles, useKratjeTheme } from "@/styles/themed";
 import { IconAction } from "./IconAction";
@@ -16,6 +17,7 @@ export function SearchBox({ label, value, onChange, children }: Props): ReactNod
   const { t } = useTranslation();
   const { colors } = useKratjeTheme();
   const styles = useStyles();
+  const echoed = useEchoed(value, onChange);
 
   return (
     <View style={styles.strip}>
@@ -30,8 +32,7 @@ export function SearchBox({ label, value, onChange, children }: Props): ReactNod
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
-          value={value}
-          onChangeText={onChange}
+          {...echoed}
           style={styles.input}
         />
         {value !== "" && (

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -40,12 +41,16 @@ export function Sheet({ title, subtitle, footer, covered, onClose, children }: P
   const { cover } = useOverlays();
   const drop = useSharedValue(RISE);
 
-  useHardwareBack(true, onClose);
+  // A link may open another screen. The sheet then waits, with its own, until that is closed.
+  const focused = useIsFocused();
+
+  useHardwareBack(focused, onClose);
   useEffect(() => {
+    if (!focused) return;
     Keyboard.dismiss();
     drop.set(withTiming(0, QUICKLY));
     return cover();
-  }, [cover, drop]);
+  }, [cover, drop, focused]);
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -65,7 +70,7 @@ export function Sheet({ title, subtitle, footer, covered, onClose, children }: P
         aria-hidden={covered}
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={[styles.layer, { paddingTop: insets.top + 48 }]}
+        style={[styles.layer, { paddingTop: insets.top + 48 }, !focused && styles.away]}
       >
         <Animated.View style={[styles.backdrop, fading]}>
           <Pressable
@@ -102,6 +107,7 @@ export function Sheet({ title, subtitle, footer, covered, onClose, children }: P
 const useStyles = themedStyles(({ colors }) => ({
   layer: { flex: 1, justifyContent: "flex-end", overflow: "hidden" },
   fill: { flex: 1 },
+  away: { display: "none" },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
   sheet: {
     flexShrink: 1,

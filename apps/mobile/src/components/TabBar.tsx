@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Text } from "react-native-paper";
+import { TAB_ROLE } from "@/lib/tab-role";
 import { themedStyles, useKratjeTheme } from "@/styles/themed";
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -17,7 +18,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         return (
           <Pressable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={focused}
             style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
             onPress={() => navigation.navigate(route.name)}

@@ -6,7 +6,7 @@ import { createContext, type PropsWithChildren, type ReactNode, useEffect, useSt
 import { useAutomaticSync } from "@/hooks/use-automatic-sync";
 import { useConflictNotice } from "@/hooks/use-conflict-notice";
 import { useSignOutNotice } from "@/hooks/use-sign-out-notice";
-import { useKratjeStore } from "@/store";
+import { useKratjeSelector, useKratjeStore } from "@/store";
 import { syncStatusChanged } from "@/store/sync";
 import { useCellar } from "./cellar-context";
 import { useServices } from "./services-context";
@@ -17,7 +17,7 @@ const AccountContext = createContext<Online | null>(null);
 export const useOnline = (): Online => useProvided(AccountContext);
 
 export function AccountProvider({ children }: PropsWithChildren): ReactNode {
-  const { serverAddress, vault, now, crashes } = useServices();
+  const { serverAddress, vault, now, crashes, clearCachedFiles } = useServices();
   const cellar = useCellar();
   const { dispatch } = useKratjeStore();
 
@@ -34,6 +34,12 @@ export function AccountProvider({ children }: PropsWithChildren): ReactNode {
   });
 
   useEffect(() => void online.account.dropStrayToken().catch(crashes.report), [crashes, online]);
+  // At launch, and whenever the collection changes hands or is erased.
+  const ownerId = useKratjeSelector(({ device }) => device.owner?.userId);
+  useEffect(
+    () => void clearCachedFiles().catch(crashes.report),
+    [clearCachedFiles, crashes, ownerId],
+  );
   useAutomaticSync(online.engine);
   useSignOutNotice();
   useConflictNotice();

@@ -1,11 +1,19 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { NavigationBar } from "expo-navigation-bar";
 import { DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { type ComponentProps, type PropsWithChildren, type ReactNode, useMemo } from "react";
+import {
+  type ComponentProps,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useMemo,
+} from "react";
 import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { useKratjeSelector } from "@/store";
 import { THEMES } from "@/styles/theme";
+import { useServices } from "./services-context";
 
 type GlyphName = ComponentProps<typeof MaterialCommunityIcons>["name"];
 
@@ -20,6 +28,8 @@ export function LookProvider({ children }: PropsWithChildren): ReactNode {
   const system = useColorScheme() === "dark" ? "dark" : "light";
   const choice = useKratjeSelector((state) => state.device.theme);
   const theme = THEMES[choice === "system" ? system : choice];
+  const { applyTheme } = useServices();
+  useEffect(() => applyTheme(choice), [applyTheme, choice]);
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -32,6 +42,7 @@ export function LookProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <PaperProvider theme={theme} settings={paperSettings}>
       <StatusBar style={theme.dark ? "light" : "dark"} />
+      <NavigationBar style="auto" />
       <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
     </PaperProvider>
   );

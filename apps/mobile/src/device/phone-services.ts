@@ -1,7 +1,8 @@
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { openSettings } from "expo-linking";
-import { Share } from "react-native";
+import { Appearance, Share } from "react-native";
+import { clearCachedFiles } from "./cached-files";
 import { systemClipboard } from "./clipboard";
 import { watchConnection } from "./connection";
 import { phoneHaptics } from "./haptics";
@@ -33,7 +34,9 @@ export function phoneServices({ apiUrl, sentryDsn }: PhoneSettings): DeviceServi
     pickFile,
     shareFile,
     shareText: (message) => Share.share({ message }),
+    clearCachedFiles,
     openSystemSettings: openSettings,
+    applyTheme: (theme) => Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
     haptics: phoneHaptics,
     crashes: startCrashReporting(sentryDsn, appVersion),
   };

@@ -1,5 +1,6 @@
 import type { TokenVault } from "@kratje/client/account/session";
 import type { ServerAddress } from "@kratje/client/api/server";
+import type { DeviceState } from "@kratje/client/cellar/device-state";
 import type { SqlConnection } from "@kratje/client/database/connection";
 import type { PickedFile } from "@kratje/rules/import/open-file";
 import type { ComponentType, ReactElement } from "react";
@@ -49,7 +50,11 @@ export interface DeviceServices {
   pickFile(): Promise<PickedFile | null>;
   shareFile(file: TextFile): Promise<void>;
   shareText(text: string): Promise<unknown>;
+  /** Removes the copies that exporting and importing leave behind. */
+  clearCachedFiles(): Promise<void>;
   openSystemSettings(): Promise<void>;
+  /** Makes what the system draws for the app, such as the keyboard, follow the chosen theme. */
+  applyTheme(theme: DeviceState["theme"]): void;
   haptics: Haptics;
   crashes: CrashReporter;
 }

@@ -4,7 +4,8 @@ import { openDatabaseAsync } from "expo-sqlite";
 const DATABASE_FILE = "kratje.db";
 
 export async function openSqlite(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(DATABASE_FILE);
+  // Android closes a shared connection as soon as one of its users is garbage-collected.
+  const database = await openDatabaseAsync(DATABASE_FILE, { useNewConnection: true });
 
   // Not database.getAllAsync: finalizing a failed statement throws too, and would hide the cause.
   async function query(source: string, parameters: SqlValue[]): Promise<unknown[]> {

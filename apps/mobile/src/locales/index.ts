@@ -22,5 +22,8 @@ export function translatorFor(language: Language): i18n {
     // React shows text as text.
     interpolation: { escapeValue: false },
   });
+  // The built-in one makes a formatter for each new count.
+  const numbers = new Intl.NumberFormat(language);
+  translator.services.formatter?.add("number", (value) => numbers.format(value));
   return translator;
 }

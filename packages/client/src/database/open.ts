@@ -26,6 +26,8 @@ async function migrate(db: DeviceDatabase): Promise<void> {
 export async function openDeviceDatabase(sqlite: SqlConnection): Promise<DeviceDatabase> {
   const db = new Kysely<DeviceTables>({ dialect: deviceDialect(sqlite) });
   try {
+    // After Android recreates the app, the connection from before may still be finishing a write.
+    await sql`pragma busy_timeout = 5000`.execute(db);
     await sql`pragma page_size = 16384`.execute(db);
     await sql`pragma journal_mode = wal`.execute(db);
     // "Saved" has to outlast a battery that dies a moment later.

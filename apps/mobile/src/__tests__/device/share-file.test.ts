@@ -1,5 +1,6 @@
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { clearCachedFiles } from "@/device/cached-files";
 import { shareFile } from "@/device/share-file";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
@@ -26,6 +27,13 @@ test("only the latest export stays in the cache", async () => {
   const latest = await share({ name: "kratje.json", mimeType: "application/json", text: "{}" });
 
   expect(latest.parentDirectory.list().map((file) => file.name)).toEqual(["kratje.json"]);
+});
+
+test("clearing the cached files takes the last export too", async () => {
+  const shared = await share(csv);
+  await clearCachedFiles();
+
+  expect(shared.exists).toBe(false);
 });
 
 test("a share sheet that won't open is an error for the caller", async () => {

@@ -36,7 +36,7 @@ beforeEach(async () => {
 test("the collection's file keeps its name, or an update would seem to empty it", async () => {
   await openSqlite();
 
-  expect(openDatabaseAsync).toHaveBeenLastCalledWith("kratje.db");
+  expect(openDatabaseAsync).toHaveBeenLastCalledWith("kratje.db", { useNewConnection: true });
 });
 
 test("a query binds its parameters, gives its rows, and leaves nothing open", async () => {

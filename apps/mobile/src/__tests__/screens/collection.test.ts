@@ -1,5 +1,6 @@
 import { stockBeer } from "@kratje/test/support/cellar-samples";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { TAB_ROLE } from "@/lib/tab-role";
 import { choose, field, fill, pause, shows, tap } from "../support/gestures";
 import { launchApp } from "../support/launch-app";
 import { stockedPhone } from "../support/stocked-phone";
@@ -23,7 +24,7 @@ test("the native pager's swipe changes the list", async () => {
     nativeEvent: { position: 1 },
   });
   await pause();
-  expect(screen.getByRole("tab", { name: "Wish 1" })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: "Wish 1" })).toBeSelected();
   expect(shows("Test Tripel")).toBe(true);
 });
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
+import { TAB_ROLE } from "@/lib/tab-role";
 import { choose, field, fill, pause, shows, tap } from "../support/gestures";
 import { launchApp } from "../support/launch-app";
 import { stockedPhone } from "../support/stocked-phone";
@@ -30,7 +31,7 @@ test("a move shows in the overview and the history", async () => {
   await tap(/^Test Tripel/, /^Actions for/, "Move bottles", "4", "Move", "History");
   expect(shows("Added 6")).toBe(true);
   await tap("Back", "Back");
-  await choose("tab", "Overview");
+  await choose(TAB_ROLE, "Overview");
   await tap(/Stash/);
   expect(shows("1 beer · 4 bottles")).toBe(true);
 });

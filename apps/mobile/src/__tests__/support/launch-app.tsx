@@ -37,6 +37,8 @@ export async function launchApp({
     shareFile: jest.fn().mockResolvedValue(undefined),
     shareText: jest.fn().mockResolvedValue(undefined),
     openSystemSettings: jest.fn().mockResolvedValue(undefined),
+    clearCachedFiles: jest.fn().mockResolvedValue(undefined),
+    applyTheme: jest.fn(),
     haptics: { tick: jest.fn(), success: jest.fn() },
     crashes: silentCrashReporter,
     ...handedIn,

@@ -1,6 +1,7 @@
 import { emailField } from "@kratje/schemas";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import { z } from "zod";
 import { useOnline } from "@/contexts/account-context";
 import { useFormats } from "@/contexts/language-context";
@@ -32,7 +33,12 @@ export function AddressStep({
     schema: z.object({
       email: required((text) => checked(text, emailField, t("signIn.badEmail"))),
     }),
-    save: ({ email }) => account.requestCode(email, language).then(() => email),
+    async save({ email }) {
+      // The next step makes room only for a keyboard that it has seen come up.
+      Keyboard.dismiss();
+      await account.requestCode(email, language);
+      return email;
+    },
     onSaved: (email) => onMailed({ email, signUp }),
   });
 

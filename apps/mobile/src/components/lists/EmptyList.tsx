@@ -38,6 +38,11 @@ export function EmptyList({ list }: { list: ListName }): ReactNode {
     <Signpost icon={LIST_ICONS[list]} colors={colors} title={t("lists.empty")}>
       <ActionButton icon="barcode-scan" label={t("lists.scanBottle")} onPress={goTo("/scan")} />
       <ActionButton tone="quiet" label={t("lists.addManually")} onPress={goTo("/beers/new")} />
+      <ActionButton
+        tone="quiet"
+        label={t("importing.entry")}
+        onPress={() => router.navigate("/import")}
+      />
     </Signpost>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import { useFormats } from "@/contexts/language-context";
+import { TAB_ROLE } from "@/lib/tab-role";
 import type { BeerList } from "@/store/listing";
 import { useKratjeTheme } from "@/styles/themed";
 
@@ -29,7 +30,7 @@ export function ListHeaders({ lists, current, onSelect }: Props): ReactNode {
         return (
           <TouchableRipple
             key={list}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={list === current}
             style={[styles.header, look]}
             onPress={() => onSelect(list)}
