@@ -43,6 +43,15 @@ it("moves a collection of many pages, and goes on where a broken sync stopped", 
   expect(await tablet.records()).toEqual(await phone.records());
 }, 30_000);
 
+it("gets through a signal too weak for a full page, by trying smaller ones", async () => {
+  for (let n = 0; n < 30; n++) await stockBeer(phone.cellar, { notes: "n".repeat(10_000) });
+  phone.network = async (deliver, request) =>
+    (await request.clone().text()).length > 100_000 ? OFFLINE() : deliver();
+  await expect(phone.sync()).rejects.toMatchObject({ code: "unreachable" });
+  await phone.sync();
+  expect(phone.status).toMatchObject({ waiting: 0, failure: null });
+});
+
 it("runs one sync at a time", async () => {
   await stockBeer(phone.cellar);
   await Promise.all([phone.sync(), phone.sync(), phone.sync()]);

@@ -1,6 +1,7 @@
 import { compareText } from "@kratje/rules/arrays";
 import { sortKey } from "@kratje/rules/text";
 import type { Group } from "@kratje/schemas";
+import { readRows } from "../database/bulk";
 import type { DeviceDatabase } from "../database/tables";
 
 export type CountedGroup = Group & { beers: number };
@@ -35,7 +36,11 @@ export async function readGroups(db: DeviceDatabase): Promise<CountedGroup[]> {
 export async function readGroup(db: DeviceDatabase, id: string): Promise<GroupInFull | null> {
   const group = await liveGroups(db).where("id", "=", id).executeTakeFirst();
   if (!group) return null;
-  const members = await shownMembers(db).select("beer_id").where("group_id", "=", id).execute();
+  const members = await readRows(
+    db,
+    ["beer_id"],
+    shownMembers(db).select("beer_id").where("group_id", "=", id),
+  );
   return { group, beerIds: members.map((member) => member.beer_id) };
 }
 

@@ -44,6 +44,8 @@ function coalesced(work: () => Promise<void>): () => Promise<void> {
 }
 
 export function syncEngine({ cellar, account, deviceTime, onStatus }: Parts): SyncEngine {
+  let failure: SyncStatus["failure"] = null;
+
   async function reportQueue(): Promise<QueueSize> {
     const size = await cellar.read(readQueueSize);
     onStatus(size);
@@ -56,6 +58,7 @@ export function syncEngine({ cellar, account, deviceTime, onStatus }: Parts): Sy
       cellar,
       deviceTime,
       session: account.session(),
+      afterSilence: failure === "unreachable",
       onMoved(direction, records) {
         progress = { ...progress, [direction]: progress[direction] + records };
         onStatus({ progress });
@@ -71,10 +74,12 @@ export function syncEngine({ cellar, account, deviceTime, onStatus }: Parts): Sy
   const sync = coalesced(async () => {
     try {
       await pullThenPush();
-      onStatus({ progress: null, failure: null });
+      failure = null;
     } catch (error) {
-      onStatus({ progress: null, failure: error instanceof Refusal ? error.code : "device" });
+      failure = error instanceof Refusal ? error.code : "device";
       throw error;
+    } finally {
+      onStatus({ progress: null, failure });
     }
   });
 

@@ -14,11 +14,13 @@ import type { SyncRun } from "./run";
 // Far below the server's limits, so that a page gets through a weak signal within the time-out.
 const PAGE_RECORDS = 1000;
 const PAGE_CHARACTERS = 300_000;
+// Still room for the largest record there can be.
+const SMALL_PAGE_CHARACTERS = 65_000;
 
 // A stamp may be a little ahead for a good reason: it follows one from another device.
 const TOO_FAR_AHEAD_MS = LIMITS.stampAheadMs / 2;
 
-async function readPage(db: DeviceDatabase, afterSeq: number): Promise<Queued[]> {
+async function readPage(db: DeviceDatabase, afterSeq: number, room: number): Promise<Queued[]> {
   const marks = await db
     .selectFrom("outbox")
     .select(["table_name", "record_key"])
@@ -41,7 +43,7 @@ async function readPage(db: DeviceDatabase, afterSeq: number): Promise<Queued[]>
   let characters = 0;
   return page
     .sort((a, b) => a.seq - b.seq)
-    .filter(({ record }) => (characters += JSON.stringify(record).length) <= PAGE_CHARACTERS);
+    .filter(({ record }) => (characters += JSON.stringify(record).length) <= room);
 }
 
 /** Goes by `seq`, so a record that changed while it was on its way stays queued. */
@@ -57,11 +59,12 @@ async function clearMarks({ db }: Edit, page: Queued[], rejected: Rejection[]): 
   }
 }
 
-export async function push({ cellar, session, onMoved }: SyncRun): Promise<void> {
+export async function push({ cellar, session, afterSilence, onMoved }: SyncRun): Promise<void> {
+  const room = afterSilence ? SMALL_PAGE_CHARACTERS : PAGE_CHARACTERS;
   await session.write((edit) => redateQueued(edit, nextStamp(cellar.now() + TOO_FAR_AHEAD_MS)));
 
   for (let afterSeq = 0; ;) {
-    const page = await cellar.read((db) => readPage(db, afterSeq));
+    const page = await cellar.read((db) => readPage(db, afterSeq, room));
     const last = page.at(-1);
     if (!last) return;
 
