@@ -1,4 +1,5 @@
 import type { ListedBeer } from "@kratje/rules/listing";
+import { CELLAR_SHEET } from "../../support/import-samples";
 import type { Tour } from "./tour-online";
 
 export async function emptyStops({ camera, open, stop }: Tour): Promise<void> {
@@ -11,6 +12,8 @@ export async function emptyStops({ camera, open, stop }: Tour): Promise<void> {
     "history",
     "scan",
     "settings",
+    "privacy",
+    "import",
     "nowhere",
   ]) {
     await open(`/${path}`);
@@ -97,4 +100,8 @@ export async function dailyStops({ app, camera, t, open, stop }: Tour): Promise<
   await stop("tray");
   await app.row(t("haul.unknown")).tap();
   await stop("tray-item");
+
+  await open("/import");
+  await app.chooseFile("cellar.csv", CELLAR_SHEET, t("importing.choose"));
+  await stop("import-preview");
 }

@@ -13,6 +13,7 @@ export * from "./history";
 export * from "./import";
 export * from "./lists";
 export * from "./overview";
+export * from "./privacy";
 export * from "./scan";
 export * from "./settings";
 export * from "./sharing";
