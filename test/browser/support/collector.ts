@@ -121,7 +121,11 @@ export class Collector {
   }
 
   /** On the import screen: answers the file picker with this file. */
-  async chooseFile(name: string, content: string | Uint8Array, button: string | RegExp = /^Choose (a|another) file$/): Promise<void> {
+  async chooseFile(
+    name: string,
+    content: string | Uint8Array,
+    button: string | RegExp = /^Choose (a|another) file$/,
+  ): Promise<void> {
     const chooser = this.page.waitForEvent("filechooser");
     await this.tap(button);
     await (await chooser).setFiles({ name, mimeType: "", buffer: Buffer.from(content) });
