@@ -6,6 +6,7 @@ import { smtpMailer } from "@kratje/backend/mail/smtp-mailer";
 import { migrate } from "@kratje/backend/migrations/index";
 import type { Services } from "@kratje/backend/services";
 import { postgresStore } from "@kratje/backend/store/postgres-store";
+import { takingTurns } from "@kratje/backend/turns";
 import { RATE_LIMITS } from "@kratje/rules/rate-limits";
 import { addDemoAccounts } from "../demo/accounts";
 import { DEV_DATABASE_URL, ensureDevDatabase } from "./databases";
@@ -39,6 +40,7 @@ export async function startDevBackend({
     clock: { now: Date.now },
     logger: faultsOnly,
     // Trying things out takes more sign-ins than real use does.
+    inTurn: takingTurns(),
     rateLimits: { ...RATE_LIMITS, mailsPerAddress: RATE_LIMITS.mailsPerNetwork },
     authSecret: "a secret that only development uses",
     publicUrl,

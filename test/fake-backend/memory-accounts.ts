@@ -16,10 +16,10 @@ function removals(
 export function memoryUsers(tables: MemoryTables): UserStore {
   const { users, sessions, records, profiles, versions, contributions } = tables;
   return {
-    add: async (id, email) => void users.set(id, { id, email, revision: 0 }),
+    add: async (id, email) => void users.set(id, { id, email, revision: 0, bytes: 0 }),
     find: async (id) => users.get(id),
     idOf: async (email) => [...users.values()].find((user) => user.email === email)?.id,
-    lock: async (id) => users.has(id),
+    lock: async (id) => users.get(id),
     async remove(id) {
       users.delete(id);
       removeWhere(sessions, ({ userId }) => userId === id);

@@ -2,6 +2,7 @@ import type { Queries, Store } from "@kratje/backend/store/store";
 import { memoryCodes, memoryCounters, memorySessions, memoryUsers } from "./memory-accounts";
 import { memoryContributions, memoryProfiles } from "./memory-caps";
 import { memoryCatalog, memoryVersions } from "./memory-catalog";
+import { memoryHoldings } from "./memory-holdings";
 import { memoryEpoch, memoryRecords } from "./memory-records";
 import { type MemoryTables, memoryTables } from "./memory-tables";
 import { memoryTrades } from "./memory-trades";
@@ -13,6 +14,7 @@ function queriesOn(tables: MemoryTables): Queries {
     contributions: memoryContributions(tables),
     counters: memoryCounters(tables),
     epoch: memoryEpoch(tables),
+    holdings: memoryHoldings(tables),
     profiles: memoryProfiles(tables),
     records: memoryRecords(tables),
     sessions: memorySessions(tables),

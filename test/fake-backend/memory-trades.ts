@@ -11,7 +11,8 @@ export function memoryTrades({ trades }: MemoryTables): TradeStore {
     find,
     lock: find,
     findByCode: async (code) => [...trades.values()].find((deal) => deal.code === code),
-    lockAllOf: async (userId) => [...trades.values()].filter((deal) => isParty(deal, userId)),
+    lockSomeOf: async (userId, limit) =>
+      [...trades.values()].filter((deal) => isParty(deal, userId)).slice(0, limit),
     cancelUndecided: async () => void changeWhere(trades, isUndecided, { state: "cancelled" }),
     removeExpired: async (by) => removeWhere(trades, ({ expiresAt }) => expiresAt <= by),
   };

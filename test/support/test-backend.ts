@@ -2,6 +2,7 @@ import { buildApp } from "@kratje/backend/app";
 import type { Mail } from "@kratje/backend/mail/mailer";
 import type { Api } from "@kratje/backend/routes/api";
 import type { Services } from "@kratje/backend/services";
+import { takingTurns } from "@kratje/backend/turns";
 import { faultsOnly } from "@kratje/dev/backend/faults-only";
 import { latestCode } from "@kratje/dev/backend/mailed-code";
 import { HOUR_MS } from "@kratje/rules/durations";
@@ -46,6 +47,7 @@ export function assembleBackend(
   const services: Services = {
     clock,
     logger: faultsOnly,
+    inTurn: takingTurns(),
     rateLimits: TEST_LIMITS,
     authSecret: "a secret that only the tests use",
     publicUrl: ORIGIN,

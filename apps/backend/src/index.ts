@@ -10,6 +10,7 @@ import { migrate } from "./migrations";
 import type { Services } from "./services";
 import { readSettings, serverSettings } from "./settings";
 import { postgresStore } from "./store/postgres-store";
+import { takingTurns } from "./turns";
 
 try {
   const settings = readSettings(serverSettings, process.env);
@@ -22,6 +23,7 @@ try {
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     clock: { now: Date.now },
     logger,
+    inTurn: takingTurns(),
     rateLimits: RATE_LIMITS,
     authSecret: settings.AUTH_SECRET,
     publicUrl: settings.PUBLIC_URL,

@@ -1,6 +1,7 @@
 import type { RateLimits } from "@kratje/rules/rate-limits";
 import type { Mailer } from "./mail/mailer";
 import type { Store } from "./store/store";
+import type { InTurn } from "./turns";
 
 export interface Clock {
   /** Milliseconds since 1970. */
@@ -15,6 +16,7 @@ export interface Services {
   mailer: Mailer;
   clock: Clock;
   logger: Logger;
+  inTurn: InTurn;
   rateLimits: RateLimits;
   authSecret: string;
   publicUrl: string;

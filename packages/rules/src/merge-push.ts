@@ -1,15 +1,13 @@
-import { LIMITS, type Records, type Rejection, type TableName } from "@kratje/schemas";
+import type { Records, TableName } from "@kratje/schemas";
 import { mergeRecord } from "./merge";
 import type { FiledRecord, Stored } from "./stored-records";
 
 export interface MergedRecord extends FiledRecord {
-  /** What keeping it does to the number of beers: 1, 0 or -1. */
-  beersAdded: number;
+  /** The server's copy before the push. */
+  held?: Stored[TableName];
 }
 
 const placeOf = ({ table, key }: FiledRecord): string => `${table}/${key}`;
-const beersIn = (filed?: FiledRecord): number =>
-  Number(filed?.table === "beers" && !filed.record.deleted);
 
 // Merging never looks at the count that a stored batch lacks.
 const asRecord = (stored: Stored[TableName]): Records[TableName] => stored as Records[TableName];
@@ -29,22 +27,5 @@ export function mergePush(
       : filed.record;
     after.set(place, { ...filed, record });
   }
-  return Array.from(after, ([place, filed]) => ({
-    ...filed,
-    beersAdded: beersIn(filed) - beersIn(before.get(place)),
-  }));
-}
-
-/** Turns away the new beers that don't fit. Beers deleted in the same push make room. */
-export function withinBeerLimit(
-  merged: readonly MergedRecord[],
-  beersHeld: number,
-): { kept: FiledRecord[]; rejected: Rejection[] } {
-  const freed = merged.filter(({ beersAdded }) => beersAdded < 0).length;
-  const room = Math.max(LIMITS.beers - beersHeld + freed, 0);
-  const surplus = new Set(merged.filter(({ beersAdded }) => beersAdded > 0).slice(room));
-  return {
-    kept: merged.filter((filed) => !surplus.has(filed)),
-    rejected: Array.from(surplus, ({ table, key }) => ({ table, id: key, code: "too_many_beers" })),
-  };
+  return Array.from(after, ([place, filed]) => ({ ...filed, held: before.get(place)?.record }));
 }

@@ -17,6 +17,7 @@ export const RATE_LIMITS = {
   triesPerNetwork: { times: 3000, windowMs: HOUR_MS },
   wrongGuessesPerNetwork: { times: 1000, windowMs: HOUR_MS },
   wrongGuessesPerUser: { times: 30, windowMs: HOUR_MS },
+  offersPerUser: { times: 1000, windowMs: DAY_MS },
   contributionsPerUser: {
     times: LIMITS.contributionsPerDay,
     windowMs: DAY_MS,

@@ -15,9 +15,12 @@ export const ERROR_CODES = [
   "wrong_code",
 
   // The collection
+  "collection_full",
+  "group_too_large",
   "invalid_record",
   "not_enough_bottles",
   "stamp_in_future",
+  "too_many_batches",
   "too_many_beers",
   "too_many_bottles",
   "too_many_records",

@@ -2,6 +2,12 @@ export const LIMITS = {
   nameLength: 200,
   noteLength: 10_000,
   beers: 50_000,
+  /** Deleted ones too. */
+  batchesPerBeer: 5000,
+  /** All of a collection's records on the server, as JSON: about a million. */
+  collectionBytes: 250_000_000,
+  /** What the viewer of a shared group gets, as JSON. */
+  sharedViewBytes: 15_000_000,
   count: 9999,
   sizeMl: 5000,
   firstYear: 1900,

@@ -5,10 +5,25 @@ import type { Services } from "../services";
 import type { Queries } from "../store/store";
 import { allowance } from "./allowance";
 
+const TRADES_PER_READ = 50;
+
 export async function createAccount(queries: Queries, email: string): Promise<string> {
   const userId = randomUUID();
   await queries.users.add(userId, email);
   return userId;
+}
+
+/** False if there is no such user. */
+export async function removeUser({ users, trades }: Queries, userId: string): Promise<boolean> {
+  // User, then trades, as in accepting and confirming. No new trade can slip in after this.
+  if (!(await users.lock(userId))) return false;
+  for (let more = true; more;) {
+    const deals = await trades.lockSomeOf(userId, TRADES_PER_READ);
+    for (const deal of deals) await trades.replace(withoutParty(deal, userId));
+    more = deals.length === TRADES_PER_READ;
+  }
+  await users.remove(userId);
+  return true;
 }
 
 export function deleteAccount(services: Services, userId: string): Promise<void> {
@@ -21,13 +36,9 @@ export function deleteAccount(services: Services, userId: string): Promise<void>
     await allowance(services, "wrongCodesPerAddress", user.email, queries).forget();
     await allowance(services, "mailsPerAddress", user.email, queries).forget();
 
-    // User, then trades, as in accepting and confirming. No new trade can slip in after this.
-    await queries.users.lock(userId);
-    for (const deal of await queries.trades.lockAllOf(userId)) {
-      await queries.trades.replace(withoutParty(deal, userId));
+    await removeUser(queries, userId);
+    for (const name of ["contributionsPerUser", "offersPerUser", "wrongGuessesPerUser"] as const) {
+      await allowance(services, name, userId, queries).forget();
     }
-    await allowance(services, "contributionsPerUser", userId, queries).forget();
-    await allowance(services, "wrongGuessesPerUser", userId, queries).forget();
-    await queries.users.remove(userId);
   });
 }

@@ -1,9 +1,16 @@
 import { groupBy } from "@kratje/rules/arrays";
-import { replayCounts } from "@kratje/rules/counts";
-import { mergePush, withinBeerLimit } from "@kratje/rules/merge-push";
-import type { FiledRecord, Stored } from "@kratje/rules/stored-records";
-import type { Batch, LedgerEntry, Rejection } from "@kratje/schemas";
+import {
+  addsBeer,
+  beerGainingBatch,
+  surplusBatches,
+  surplusBeers,
+  surplusGrowth,
+} from "@kratje/rules/collection-limits";
+import { type MergedRecord, mergePush } from "@kratje/rules/merge-push";
+import type { FiledRecord } from "@kratje/rules/stored-records";
+import type { ErrorCode, Rejection } from "@kratje/schemas";
 import type { Queries } from "../store/store";
+import type { User } from "../store/users.store";
 import { lockUser } from "./lock-user";
 
 async function heldCopies(
@@ -21,6 +28,25 @@ async function heldCopies(
   return held;
 }
 
+/** The records that don't fit, each with the limit that it meets. */
+async function pastLimits(
+  { records, holdings }: Queries,
+  user: User,
+  merged: readonly MergedRecord[],
+): Promise<Map<MergedRecord, ErrorCode>> {
+  const beersHeld = merged.some(addsBeer) ? await records.countUndeleted(user.id, "beers") : 0;
+  const gaining = merged.flatMap((filed) => beerGainingBatch(filed) ?? []);
+  const batchesHeld = await holdings.countBatches(user.id, gaining);
+
+  const refused = (code: ErrorCode, surplus: MergedRecord[]) =>
+    surplus.map((filed) => [filed, code] as const);
+  return new Map([
+    ...refused("too_many_beers", surplusBeers(merged, beersHeld)),
+    ...refused("too_many_batches", surplusBatches(merged, batchesHeld)),
+    ...refused("collection_full", surplusGrowth(merged, user.bytes)),
+  ]);
+}
+
 /**
  * Merges records into a user's collection, under the user's lock, within the caller's transaction.
  * Where the server's copy wins it still gets a new revision, so that the loser pulls it again.
@@ -30,36 +56,10 @@ export async function mergeIntoCollection(
   userId: string,
   incoming: readonly FiledRecord[],
 ): Promise<Rejection[]> {
-  const { records } = transaction;
-  await lockUser(transaction, userId);
-
+  const user = await lockUser(transaction, userId);
   const merged = mergePush(incoming, await heldCopies(transaction, userId, incoming));
-  const { kept, rejected } = merged.some(({ beersAdded }) => beersAdded > 0)
-    ? withinBeerLimit(merged, await records.countUndeleted(userId, "beers"))
-    : { kept: merged, rejected: [] };
-  await records.put(userId, kept);
-  return rejected;
-}
-
-export async function ledgerOf(
-  { records }: Queries,
-  userId: string,
-  batchIds: readonly string[],
-): Promise<LedgerEntry[]> {
-  return [
-    ...(await records.childrenOf(userId, "consumptions", batchIds)),
-    ...(await records.childrenOf(userId, "adjustments", batchIds)),
-  ];
-}
-
-/** Replays the whole ledger of each batch's beer, because a move ties batches together. */
-export async function withCounts(
-  queries: Queries,
-  userId: string,
-  batches: readonly Stored["batches"][],
-): Promise<Batch[]> {
-  const beerIds = [...new Set(batches.map((batch) => batch.beer_id))];
-  const batchIds = await queries.records.childKeysOf(userId, "batches", beerIds);
-  const counts = replayCounts(await ledgerOf(queries, userId, batchIds));
-  return batches.map((batch) => ({ ...batch, count: counts.get(batch.id) ?? 0 }));
+  const surplus = await pastLimits(transaction, user, merged);
+  const kept = merged.filter((filed) => !surplus.has(filed));
+  await transaction.records.put(userId, kept);
+  return Array.from(surplus, ([{ table, key }, code]) => ({ table, id: key, code }));
 }

@@ -1,8 +1,9 @@
 import { beerIdentity } from "@kratje/rules/beer-identity";
+import type { Holding } from "@kratje/rules/holding";
 import { type CoveredPick, coverPicks, givenAway, pickOf } from "@kratje/rules/trades/giving";
 import type { Deal, Lot } from "@kratje/rules/trades/lifecycle";
 import { receivedRecords } from "@kratje/rules/trades/receiving";
-import { Refusal, type TradePick } from "@kratje/schemas";
+import { Refusal, type TradeItem, type TradePick } from "@kratje/schemas";
 import { randomUUID } from "node:crypto";
 import type { Queries } from "../store/store";
 import { mergeIntoCollection } from "./collection.controller";
@@ -18,18 +19,35 @@ export async function findInStock(
   const batchIds = picks.map((pick) => pick.batch_id);
   const batches = await queries.records.find(userId, "batches", batchIds);
   const beerIds = Array.from(batches.values(), (batch) => batch.beer_id);
-  return coverPicks(picks, await holdingsOf(queries, userId, beerIds));
+  const picked: Holding[] = [];
+  for await (const holding of holdingsOf(queries, userId, beerIds)) {
+    picked.push({ ...holding, batches: holding.batches.filter(({ id }) => batches.has(id)) });
+  }
+  return coverPicks(picks, picked);
+}
+
+/** The user's beers that these items can go under: one for each list, without its batches. */
+async function namesakesOf(
+  queries: Queries,
+  userId: string,
+  items: TradeItem[],
+): Promise<Holding[]> {
+  const identities = new Set(items.map(beerIdentity));
+  const namesakes = new Map<string, Holding>();
+  await queries.holdings.scanBeerNames(userId, async (beers) => {
+    const beerIds = beers.filter((beer) => identities.has(beerIdentity(beer))).map(({ id }) => id);
+    for await (const holding of holdingsOf(queries, userId, beerIds)) {
+      const kind = `${holding.beer.list} ${beerIdentity(holding.beer)}`;
+      if (!namesakes.has(kind)) namesakes.set(kind, { ...holding, batches: [] });
+    }
+  });
+  return [...namesakes.values()];
 }
 
 async function receive(queries: Queries, userId: string, lots: Lot[], now: number): Promise<void> {
   if (lots.length === 0) return;
   const items = lots.map(({ item }) => item);
-  const identities = new Set(items.map(beerIdentity));
-  const namesakes = (await queries.records.beerNames(userId))
-    .filter((beer) => identities.has(beerIdentity(beer)))
-    .map(({ id }) => id);
-
-  const holdings = await holdingsOf(queries, userId, namesakes);
+  const holdings = await namesakesOf(queries, userId, items);
   const records = receivedRecords(items, holdings, now, randomUUID);
   const [rejection] = await mergeIntoCollection(queries, userId, records);
   if (rejection) throw new Refusal(rejection.code);

@@ -1,8 +1,8 @@
-import { inChunks } from "@kratje/rules/arrays";
 import { readShareCode } from "@kratje/rules/share-codes";
 import { byListAndName, sharedBeer } from "@kratje/rules/shared-view";
 import {
   type Group,
+  LIMITS,
   Refusal,
   type ShareChange,
   type SharedBeer,
@@ -16,9 +16,6 @@ import type { Queries } from "../store/store";
 import { type Caller, judgeGuess, type Visitor } from "./guesses";
 import { holdingsOf } from "./holdings";
 import { lockUser } from "./lock-user";
-
-/** Keeps the notes and ledgers of a large group from being in memory all at once. */
-const BEERS_PER_READ = 500;
 
 /** Eight symbols are few enough for two groups to draw the same ones some day. */
 async function unusedInviteCode(queries: Queries): Promise<string> {
@@ -53,27 +50,41 @@ export function shareGroup(
 }
 
 async function beersIn(queries: Queries, ownerId: string, group: Group): Promise<SharedBeer[]> {
-  const members = await queries.records.childrenOf(ownerId, "group_members", [group.id]);
-  const beerIds = members.filter(({ deleted }) => !deleted).map(({ beer_id }) => beer_id);
   const beers: SharedBeer[] = [];
-  for (const chunk of inChunks(beerIds, BEERS_PER_READ)) {
-    const holdings = await holdingsOf(queries, ownerId, chunk);
-    beers.push(...holdings.map((holding) => sharedBeer(holding, group.show_amounts)));
-  }
+  let bytes = 0;
+  await queries.holdings.scanMembers(ownerId, group.id, async (members) => {
+    const beerIds = members.filter(({ deleted }) => !deleted).map(({ beer_id }) => beer_id);
+    for await (const holding of holdingsOf(queries, ownerId, beerIds)) {
+      const beer = sharedBeer(holding, group.show_amounts);
+      bytes += Buffer.byteLength(JSON.stringify(beer));
+      if (bytes > LIMITS.sharedViewBytes) throw new Refusal("group_too_large");
+      beers.push(beer);
+    }
+  });
   return beers;
+}
+
+async function readView(queries: Queries, field: ShareField, key: string): Promise<SharedView> {
+  // Looked up again, because it may have been revoked while the viewer waited for a turn.
+  const shared = await queries.records.findShared(field, key);
+  if (!shared) throw new Refusal("not_found");
+  const { ownerId, group } = shared;
+  return { name: group.name, beers: byListAndName(await beersIn(queries, ownerId, group)) };
 }
 
 async function viewShared(
   services: Services,
   visitor: Visitor,
   field: ShareField,
-  key: string | null,
+  key: string,
 ): Promise<SharedView> {
-  const { store } = services;
+  const { store, inTurn } = services;
   const found = key ? await store.records.findShared(field, key) : undefined;
-  const { ownerId, group } = await judgeGuess(services, visitor, found);
-  const beers = await store.snapshot((queries) => beersIn(queries, ownerId, group));
-  return { name: group.name, beers: byListAndName(beers) };
+  const { ownerId } = await judgeGuess(services, visitor, found);
+  // Not the owner's own turn, or a popular link would hold up their sync.
+  return inTurn(`viewers of ${ownerId}`, () =>
+    store.snapshot((queries) => readView(queries, field, key)),
+  );
 }
 
 export function viewByInvite(
@@ -81,9 +92,9 @@ export function viewByInvite(
   caller: Caller,
   code: string,
 ): Promise<SharedView> {
-  return viewShared(services, caller, "invite_code", readShareCode("invite", code));
+  return viewShared(services, caller, "invite_code", readShareCode("invite", code) ?? "");
 }
 
 export function viewByLink(services: Services, network: string, slug: string): Promise<SharedView> {
-  return viewShared(services, { network }, "public_slug", SLUG.test(slug) ? slug : null);
+  return viewShared(services, { network }, "public_slug", SLUG.test(slug) ? slug : "");
 }

@@ -10,7 +10,8 @@ import {
 } from "@kratje/schemas";
 import type { Clock, Services } from "../services";
 import type { Store } from "../store/store";
-import { mergeIntoCollection, withCounts } from "./collection.controller";
+import { mergeIntoCollection } from "./collection.controller";
+import { withCounts } from "./counting";
 
 const timeOn = (clock: Clock): string => new Date(clock.now()).toISOString();
 

@@ -17,6 +17,7 @@ import { randomUUID } from "node:crypto";
 import { newCheckNumber, newShareCode } from "../secrets";
 import type { Services } from "../services";
 import type { Queries } from "../store/store";
+import { allowance } from "./allowance";
 import { exchangeBottles, findInStock } from "./exchange";
 import { type Caller, judgeGuess } from "./guesses";
 import { lockUser } from "./lock-user";
@@ -49,13 +50,11 @@ async function admit(
   return judgeGuess(services, caller, fits ? deal : undefined);
 }
 
-export function offerTrade(
-  { store, clock }: Services,
-  userId: string,
-  picks: TradePick[],
-): Promise<Trade> {
+export function offerTrade(services: Services, userId: string, picks: TradePick[]): Promise<Trade> {
+  const { store, clock } = services;
   return store.transaction(async (queries) => {
     await lockUser(queries, userId);
+    await allowance(services, "offersPerUser", userId, queries).spend();
     const deal: Deal = {
       id: randomUUID(),
       code: newShareCode("trade"),

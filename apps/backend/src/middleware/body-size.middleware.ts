@@ -15,4 +15,5 @@ export function bodyOfAtMost(bytes: number): MiddlewareHandler {
   };
 }
 
-export const smallBody: MiddlewareHandler = bodyOfAtMost(16_000);
+export const SMALL_BODY_BYTES = 16_000;
+export const smallBody: MiddlewareHandler = bodyOfAtMost(SMALL_BODY_BYTES);

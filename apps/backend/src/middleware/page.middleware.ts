@@ -1,6 +1,6 @@
 import type { MiddlewareHandler } from "hono";
 import { createHash } from "node:crypto";
-import { languageWanted, wantsJson } from "../pages/negotiation";
+import { languageWanted, PAGE_TYPE, wantsJson } from "../pages/negotiation";
 import { problemPage } from "../pages/problem-page";
 import { STYLES } from "../pages/styles";
 
@@ -26,5 +26,5 @@ export const servedAsPage: MiddlewareHandler = async (c, next) => {
   if (c.res.ok || wantsJson(c)) return;
   const page = await problemPage(c.res.status, languageWanted(c));
   c.res = new Response(page.toString(), c.res);
-  c.res.headers.set("Content-Type", "text/html; charset=UTF-8");
+  c.res.headers.set("Content-Type", PAGE_TYPE);
 };

@@ -3,7 +3,7 @@ import type { MiddlewareHandler } from "hono";
 import { identify } from "../controllers/sessions.controller";
 import type { Services } from "../services";
 
-interface SignedIn {
+export interface SignedIn {
   Variables: { userId: string; token: string };
 }
 

@@ -5,6 +5,7 @@ import * as collections from "./002-collections";
 import * as catalog from "./003-catalog";
 import * as trades from "./004-trades";
 import * as sharing from "./005-sharing";
+import * as collectionSize from "./006-collection-size";
 
 const MIGRATIONS: Record<string, Migration> = {
   "001-accounts": accounts,
@@ -12,6 +13,7 @@ const MIGRATIONS: Record<string, Migration> = {
   "003-catalog": catalog,
   "004-trades": trades,
   "005-sharing": sharing,
+  "006-collection-size": collectionSize,
 };
 
 /** Safe for several processes at once: Kysely holds an advisory lock while it migrates. */

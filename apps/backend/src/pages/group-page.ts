@@ -1,12 +1,16 @@
-import { groupBy } from "@kratje/rules/arrays";
+import { groupBy, inChunks } from "@kratje/rules/arrays";
 import { totalBottles } from "@kratje/rules/counts";
 import { appLink } from "@kratje/rules/share-codes";
 import type { SharedBatch } from "@kratje/rules/shared-view";
 import type { Language, ListName, SharedBeer, SharedView } from "@kratje/schemas";
 import { clsx } from "clsx";
-import { html } from "hono/html";
+import { html, raw } from "hono/html";
 import { layout, type Markup } from "./layout";
 import { type Wording, wordingIn } from "./wording";
+
+/** No user's text can hold this, because it would be escaped. */
+const ROWS_GO_HERE = "<!--rows-->";
+const ROWS_PER_PART = 200;
 
 const inOneLine = (...parts: (string | number | false | null)[]): string =>
   parts.filter(Boolean).join(" · ");
@@ -43,6 +47,13 @@ function beerRow(beer: SharedBeer, say: Wording): Markup {
   </li>`;
 }
 
+/** As bytes, a part at a time: as markup, the rows of a large group would fill the heap. */
+function encodedRows(beers: readonly SharedBeer[], say: Wording): Buffer[] {
+  return inChunks(beers, ROWS_PER_PART).map((part) =>
+    Buffer.from(part.map((beer) => beerRow(beer, say)).join("")),
+  );
+}
+
 function listSection(list: ListName, beers: readonly SharedBeer[], say: Wording): Markup {
   return html`<section class="${clsx("card", "list", list)}">
     <header>
@@ -50,7 +61,7 @@ function listSection(list: ListName, beers: readonly SharedBeer[], say: Wording)
       <p>${tally(beers, say)}</p>
     </header>
     <ul class="${clsx({ columns: beers.length > 1 })}">
-      ${beers.map((beer) => beerRow(beer, say))}
+      ${raw(ROWS_GO_HERE)}
     </ul>
   </section>`;
 }
@@ -62,7 +73,11 @@ function emptyNotice({ empty: [title, advice] }: Wording): Markup {
   </div>`;
 }
 
-export function groupPage({ name, beers }: SharedView, slug: string, language: Language): Markup {
+export function groupPage(
+  { name, beers }: SharedView,
+  slug: string,
+  language: Language,
+): Buffer<ArrayBuffer> {
   const say = wordingIn(language);
   const lists = groupBy(beers, ({ list }) => list);
   const sections = Array.from(lists, ([list, onList]) => listSection(list, onList, say));
@@ -75,5 +90,8 @@ export function groupPage({ name, beers }: SharedView, slug: string, language: L
       <a class="button" href="${appLink("link", slug)}">${say.openInApp}</a>
     </div>
     ${sections.length > 0 ? sections : emptyNotice(say)}`;
-  return layout(language, name, content);
+
+  const rows = Array.from(lists.values(), (onList) => encodedRows(onList, say));
+  const frame = String(layout(language, name, content)).split(ROWS_GO_HERE);
+  return Buffer.concat(frame.flatMap((text, index) => [Buffer.from(text), ...(rows[index] ?? [])]));
 }

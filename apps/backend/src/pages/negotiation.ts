@@ -4,6 +4,7 @@ import { accepts } from "hono/accepts";
 import { languageOf } from "../language";
 
 const JSON_TYPE = "application/json";
+export const PAGE_TYPE = "text/html; charset=UTF-8";
 
 export function wantsJson(c: Context): boolean {
   const supports = ["text/html", JSON_TYPE];

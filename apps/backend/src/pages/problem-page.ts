@@ -4,8 +4,8 @@ import { layout, type Markup } from "./layout";
 import { type Notice, TEXTS } from "./texts";
 
 export function problemPage(status: number, language: Language): Markup {
-  const { gone, limited, failed } = TEXTS[language];
-  const notices: Record<number, Notice> = { 404: gone, 429: limited };
+  const { gone, tooLarge, limited, failed } = TEXTS[language];
+  const notices: Record<number, Notice> = { 404: gone, 409: tooLarge, 429: limited };
   const [title, advice] = notices[status] ?? failed;
   const content = html`<div class="card notice">
     <h1>${title}</h1>

@@ -14,6 +14,7 @@ export interface PageTexts {
   bottles: Noun;
   empty: Notice;
   gone: Notice;
+  tooLarge: Notice;
   limited: Notice;
   failed: Notice;
 }
@@ -33,6 +34,7 @@ export const TEXTS: Record<Language, PageTexts> = {
       "This link doesn’t work",
       "It may have been revoked, or copied only in part. Ask whoever sent it for a new one.",
     ],
+    tooLarge: ["This group is too large to show", "Ask its owner to share it in smaller groups."],
     limited: ["Too many tries", "Many wrong links came from your network. Try again in an hour."],
     failed: ["Something went wrong", "The group can’t be shown right now. Try again in a moment."],
   },
@@ -49,6 +51,10 @@ export const TEXTS: Record<Language, PageTexts> = {
     gone: [
       "Deze link werkt niet",
       "Hij is ingetrokken, of niet helemaal gekopieerd. Vraag de afzender om een nieuwe.",
+    ],
+    tooLarge: [
+      "Deze groep is te groot om te tonen",
+      "Vraag de eigenaar om hem in kleinere groepen te delen.",
     ],
     limited: [
       "Te veel pogingen",

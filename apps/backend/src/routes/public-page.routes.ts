@@ -5,7 +5,7 @@ import { viewByLink } from "../controllers/sharing.controller";
 import { compressed } from "../middleware/compression.middleware";
 import { servedAsPage } from "../middleware/page.middleware";
 import { groupPage } from "../pages/group-page";
-import { languageWanted, wantsJson } from "../pages/negotiation";
+import { languageWanted, PAGE_TYPE, wantsJson } from "../pages/negotiation";
 import type { Services } from "../services";
 import { type Api, OR_AN_ERROR } from "./api";
 import { networkOf } from "./network";
@@ -33,7 +33,8 @@ export function addPublicPageRoutes(api: Api, services: Services): void {
     async (c) => {
       const { slug } = c.req.valid("param");
       const view = await viewByLink(services, networkOf(c, services.trustedProxies), slug);
-      return wantsJson(c) ? c.json(view, 200) : c.html(groupPage(view, slug, languageWanted(c)));
+      if (wantsJson(c)) return c.json(view, 200);
+      return c.body(groupPage(view, slug, languageWanted(c)), 200, { "Content-Type": PAGE_TYPE });
     },
   );
 }

@@ -10,6 +10,7 @@ import { pull, push } from "../controllers/sync.controller";
 import { bodyOfAtMost } from "../middleware/body-size.middleware";
 import { compressed } from "../middleware/compression.middleware";
 import { signedIn } from "../middleware/session.middleware";
+import { inUsersTurn, largeBodyInTurn } from "../middleware/turns.middleware";
 import type { Services } from "../services";
 import { type Api, gives, OR_AN_ERROR, takes, WITH_TOKEN } from "./api";
 
@@ -20,7 +21,7 @@ export function addSyncRoutes(api: Api, services: Services): void {
       path: "/sync",
       summary: "Pull what changed since a cursor",
       security: WITH_TOKEN,
-      middleware: [signedIn(services), compressed] as const,
+      middleware: [signedIn(services), inUsersTurn(services), compressed] as const,
       request: { query: pullQuerySchema },
       responses: { 200: gives(pullAnswerSchema, "One page of changes"), ...OR_AN_ERROR },
     }),
@@ -34,7 +35,11 @@ export function addSyncRoutes(api: Api, services: Services): void {
       summary: "Push changed records",
       description: "Records have the shapes that a pull gives. Each is judged by itself.",
       security: WITH_TOKEN,
-      middleware: [signedIn(services), bodyOfAtMost(LIMITS.pushBytes)] as const,
+      middleware: [
+        signedIn(services),
+        bodyOfAtMost(LIMITS.pushBytes),
+        largeBodyInTurn(services),
+      ] as const,
       request: takes(pushSchema),
       responses: { 200: gives(pushAnswerSchema, "Stored, except as listed"), ...OR_AN_ERROR },
     }),

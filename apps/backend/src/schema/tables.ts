@@ -11,7 +11,7 @@ export type EntryRow = Omit<CatalogEntry, "updated_at"> & { updated_at: Date };
 
 export interface Tables {
   sync_epoch: { epoch: string };
-  users: { id: string; email: string; revision: Revision };
+  users: { id: string; email: string; revision: Revision; bytes: Generated<number> };
   sessions: { token_hash: string; user_id: string; expires_at: Date };
   sign_in_codes: { address_hash: string; code_hash: string; wrong_tries: number; expires_at: Date };
   counters: { key: string; count: number; expires_at: Date };

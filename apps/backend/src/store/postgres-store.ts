@@ -4,6 +4,7 @@ import { codeStore } from "./codes.store";
 import { contributionStore } from "./contributions.store";
 import { counterStore } from "./counters.store";
 import { epochStore } from "./epoch.store";
+import { holdingStore } from "./holdings.store";
 import { profileStore } from "./profiles.store";
 import { recordStore } from "./records.store";
 import { sessionStore } from "./sessions.store";
@@ -19,6 +20,7 @@ function queriesOn(db: Database): Queries {
     contributions: contributionStore(db),
     counters: counterStore(db),
     epoch: epochStore(db),
+    holdings: holdingStore(db),
     profiles: profileStore(db),
     records: recordStore(db),
     sessions: sessionStore(db),

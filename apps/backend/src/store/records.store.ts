@@ -2,10 +2,11 @@ import { inChunks } from "@kratje/rules/arrays";
 import type { PageSize } from "@kratje/rules/cursor";
 import { UNSHARED } from "@kratje/rules/merge";
 import type { FiledRecord, Stored } from "@kratje/rules/stored-records";
-import type { Beer, Group, TableName } from "@kratje/schemas";
+import type { Group, TableName } from "@kratje/schemas";
 import { sql } from "kysely";
 import type { Database } from "../schema/tables";
 import { anyOf } from "./any-of";
+import { type Keys, recordQueries } from "./record-queries";
 import { writeRecords } from "./write-records";
 
 export interface RevisedRecord extends FiledRecord {
@@ -14,16 +15,10 @@ export interface RevisedRecord extends FiledRecord {
 
 export type ShareField = "invite_code" | "public_slug";
 
-type Keys = readonly string[];
-
 /** Each write takes the user's row lock, and gives every record the user's next revision. */
 export interface RecordStore {
   find<T extends TableName>(userId: string, table: T, keys: Keys): Promise<Map<string, Stored[T]>>;
-  childrenOf<T extends TableName>(userId: string, table: T, parentIds: Keys): Promise<Stored[T][]>;
-  childKeysOf(userId: string, table: TableName, parentIds: Keys): Promise<string[]>;
   countUndeleted(userId: string, table: TableName): Promise<number>;
-  /** Of all the user's beers, deleted ones too. */
-  beerNames(userId: string): Promise<Pick<Beer, "id" | "name" | "brewery">[]>;
   /** Among the groups of all users. */
   findShared(
     field: ShareField,
@@ -33,7 +28,7 @@ export interface RecordStore {
   pageAfter(userId: string, revision: number, size: PageSize): Promise<RevisedRecord[]>;
   /** Overwrites without merging. Each key may occur once. */
   put(userId: string, records: readonly FiledRecord[]): Promise<void>;
-  /** Writes only the records whose key is new, and says how many those were. */
+  /** Writes the records whose key is new, unless the collection is full, and says how many. */
   addNew(userId: string, records: readonly FiledRecord[]): Promise<number>;
   /** For all users, and without new revisions, so it goes with a new epoch. */
   unshareAllGroups(): Promise<void>;
@@ -43,11 +38,7 @@ export interface RecordStore {
 const RECORDS_PER_STATEMENT = 200;
 
 export function recordStore(db: Database): RecordStore {
-  const ownedBy = (userId: string) => db.selectFrom("records").where("user_id", "=", userId);
-  const within = (userId: string, table: TableName) =>
-    ownedBy(userId).where("table_name", "=", table);
-  const below = (userId: string, table: TableName, parentIds: Keys) =>
-    within(userId, table).where("parent_id", "=", anyOf(parentIds));
+  const { ownedBy, within } = recordQueries(db);
 
   return {
     async find(userId, table, keys) {
@@ -57,14 +48,6 @@ export function recordStore(db: Database): RecordStore {
         .execute();
       return new Map(rows.map(({ key, data }) => [key, data as Stored[typeof table]]));
     },
-    async childrenOf(userId, table, parentIds) {
-      const rows = await below(userId, table, parentIds).select("data").execute();
-      return rows.map(({ data }) => data as Stored[typeof table]);
-    },
-    async childKeysOf(userId, table, parentIds) {
-      const rows = await below(userId, table, parentIds).select("key").execute();
-      return rows.map(({ key }) => key);
-    },
     async countUndeleted(userId, table) {
       const { count } = await within(userId, table)
         .where(sql<boolean>`data -> 'deleted' = 'false'`)
@@ -72,14 +55,6 @@ export function recordStore(db: Database): RecordStore {
         .executeTakeFirstOrThrow();
       return Number(count);
     },
-    beerNames: (userId) =>
-      within(userId, "beers")
-        .select([
-          "key as id",
-          sql<string>`data ->> 'name'`.as("name"),
-          sql<string | null>`data ->> 'brewery'`.as("brewery"),
-        ])
-        .execute(),
     findShared: (field, key) =>
       db
         .selectFrom("records")
@@ -108,7 +83,7 @@ export function recordStore(db: Database): RecordStore {
         await writeRecords(db, userId, chunk, "overwrite");
       }
     },
-    addNew: (userId, records) => writeRecords(db, userId, records, "skip"),
+    addNew: (userId, records) => writeRecords(db, userId, records, "add"),
     async unshareAllGroups() {
       const unshared = sql`${JSON.stringify(UNSHARED)}::jsonb`;
       await db

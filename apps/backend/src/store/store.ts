@@ -3,6 +3,7 @@ import type { CodeStore } from "./codes.store";
 import type { ContributionStore } from "./contributions.store";
 import type { CounterStore } from "./counters.store";
 import type { EpochStore } from "./epoch.store";
+import type { HoldingStore } from "./holdings.store";
 import type { ProfileStore } from "./profiles.store";
 import type { RecordStore } from "./records.store";
 import type { SessionStore } from "./sessions.store";
@@ -17,6 +18,7 @@ export interface Queries {
   contributions: ContributionStore;
   counters: CounterStore;
   epoch: EpochStore;
+  holdings: HoldingStore;
   profiles: ProfileStore;
   records: RecordStore;
   sessions: SessionStore;

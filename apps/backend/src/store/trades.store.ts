@@ -8,8 +8,8 @@ export interface TradeStore {
   findByCode(code: string): Promise<Deal | undefined>;
   /** Reads the trade, and holds it until the transaction ends. */
   lock(id: string): Promise<Deal | undefined>;
-  /** Likewise for every trade in which the user is a party, in order of id. */
-  lockAllOf(userId: string): Promise<Deal[]>;
+  /** Likewise for the first trades in which the user is a party, in order of id. */
+  lockSomeOf(userId: string, limit: number): Promise<Deal[]>;
   replace(deal: Deal): Promise<void>;
   /** For all users. */
   cancelUndecided(): Promise<void>;
@@ -58,11 +58,12 @@ export function tradeStore(db: Database): TradeStore {
     find: (id) => one(trades.where("id", "=", id)),
     findByCode: (code) => one(trades.where("code", "=", code)),
     lock: (id) => one(trades.where("id", "=", id).forUpdate()),
-    lockAllOf: (userId) =>
+    lockSomeOf: (userId, limit) =>
       all(
         trades
           .where((eb) => eb.or({ from_user: userId, to_user: userId }))
           .orderBy("id")
+          .limit(limit)
           .forUpdate(),
       ),
     async replace(deal) {
