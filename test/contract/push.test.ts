@@ -31,6 +31,24 @@ describe.each(await bothBackends())("a push to the %s backend", (_, backend) => 
     expect(await held()).toEqual({ beers: [beer] });
   });
 
+  test("may give null for a default, ids in upper case and a barcode as it is printed", async () => {
+    const beer = aBeer({ barcode: "0083783000085" });
+    const [batch, entry, group] = [aBatch({ beer_id: beer.id }), aTakeOut(), aGroup()];
+    const rejected = await device.push({
+      beers: [{ ...beer, id: beer.id.toUpperCase(), barcode: "083783000085", deleted: null }],
+      batches: [{ ...batch, beer_id: beer.id.toUpperCase(), count: null }],
+      consumptions: [{ ...entry, reason: null }],
+      groups: [{ ...group, show_amounts: null }],
+    });
+    expect(rejected).toEqual([]);
+    expect(await held()).toEqual({
+      beers: [beer],
+      batches: [batch],
+      consumptions: [entry],
+      groups: [group],
+    });
+  });
+
   test.each([
     [1, "Second"],
     [0, "First"],

@@ -1,4 +1,5 @@
 import {
+  barcodeField,
   type ErrorCode,
   LIMITS,
   type Push,
@@ -9,6 +10,7 @@ import {
   type TableName,
   TABLES,
 } from "@kratje/schemas";
+import { typedBarcodeKey } from "./barcodes";
 import { HOUR_MS } from "./durations";
 import { stampOf } from "./merge";
 import { type FiledRecord, fileRecord } from "./stored-records";
@@ -30,6 +32,21 @@ function claimedKey(table: TableName, sent: unknown): string {
   return parts.map((id) => (typeof id === "string" ? id.slice(0, ECHOED_ID_LENGTH) : "")).join(":");
 }
 
+function asBarcodeKey(sent: string): string {
+  if (barcodeField.safeParse(sent).success) return sent;
+  const typed = typedBarcodeKey(sent);
+  return "key" in typed ? typed.key : sent;
+}
+
+/** Null counts as absent, also where a field has a default, and a barcode may come as printed. */
+function readRecord(table: TableName, sent: unknown): Records[TableName] | undefined {
+  const schema = RECORD_SCHEMAS[table];
+  const fields: Record<string, unknown> = {};
+  for (const name in schema.shape) fields[name] = Object(sent)[name] ?? undefined;
+  if (typeof fields.barcode === "string") fields.barcode = asBarcodeKey(fields.barcode);
+  return schema.safeParse(fields).data;
+}
+
 /** Judges each record of a push by itself. */
 export function screenPush(
   changes: Push["changes"],
@@ -42,7 +59,7 @@ export function screenPush(
   const rejected: Rejection[] = [];
   for (const table of TABLES) {
     for (const sent of changes[table] ?? []) {
-      const record = RECORD_SCHEMAS[table].safeParse(sent).data;
+      const record = readRecord(table, sent);
       const code = record ? objectionTo(record, now) : "invalid_record";
       if (code) rejected.push({ table, id: claimedKey(table, sent), code });
       else if (record) accepted.push(fileRecord(table, record));

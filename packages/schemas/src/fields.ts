@@ -30,7 +30,8 @@ export const noteField = storableText(LIMITS.noteLength);
 // Ids and stamps have one spelling each, so that every device sorts them alike as plain text.
 export const idField = z
   .string()
-  .regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, "Not a lower-case UUID");
+  .regex(/^[\da-fA-F]{8}(-[\da-fA-F]{4}){3}-[\da-fA-F]{12}$/, "Not a UUID")
+  .toLowerCase();
 export const stampField = z.iso.datetime({ precision: 3 }).regex(/^[1-9]/);
 
 /** A calendar day, the same in every time zone. */

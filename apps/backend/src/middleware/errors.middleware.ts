@@ -72,6 +72,10 @@ export function answerErrors(logger: Logger): ErrorHandler {
     if (error instanceof HTTPException && error.status < 500) {
       return errorAnswer(c, "invalid_request", { status: error.status, message: error.message });
     }
+    // A phone that loses its signal in mid-upload is no fault of the server's.
+    if (c.req.raw.signal.aborted && "code" in error && error.code === "ECONNRESET") {
+      return errorAnswer(c, "invalid_request");
+    }
     logger.error({ fault: describeFault(error) }, "request failed");
     return errorAnswer(c, "server_error");
   };

@@ -18,6 +18,11 @@ export function takes<T extends ZodType>(schema: T): { body: Json<T> & { require
   return { body: { required: true, content: { "application/json": { schema } } } };
 }
 
+/** For a body of optional fields only. Its route needs `bodyMayBeEmpty`. */
+export function mayTake<T extends ZodType>(schema: T): { body: Json<T> & { required: false } } {
+  return { body: { ...takes(schema).body, required: false } };
+}
+
 export function gives<T extends ZodType>(
   schema: T,
   description: string,

@@ -8,9 +8,10 @@ import {
 import { shareGroup, viewByInvite } from "../controllers/sharing.controller";
 import { smallBody } from "../middleware/body-size.middleware";
 import { compressed } from "../middleware/compression.middleware";
+import { bodyMayBeEmpty } from "../middleware/empty-body.middleware";
 import { signedIn } from "../middleware/session.middleware";
 import type { Services } from "../services";
-import { type Api, BY_ID, gives, OR_AN_ERROR, takes, WITH_TOKEN } from "./api";
+import { type Api, BY_ID, gives, mayTake, OR_AN_ERROR, takes, WITH_TOKEN } from "./api";
 import { callerOf } from "./network";
 
 export function addSharingRoutes(api: Api, services: Services): void {
@@ -20,8 +21,8 @@ export function addSharingRoutes(api: Api, services: Services): void {
       path: "/groups/{id}/share",
       summary: "Make or revoke a group's invite code and public link",
       security: WITH_TOKEN,
-      middleware: [signedIn(services), smallBody] as const,
-      request: { ...BY_ID, ...takes(shareChangeSchema) },
+      middleware: [signedIn(services), smallBody, bodyMayBeEmpty] as const,
+      request: { ...BY_ID, ...mayTake(shareChangeSchema) },
       responses: { 200: gives(sharingSchema, "How the group is now shared"), ...OR_AN_ERROR },
     }),
     async (c) => {

@@ -18,7 +18,7 @@ import { smallBody } from "../middleware/body-size.middleware";
 import { bodyMayBeEmpty } from "../middleware/empty-body.middleware";
 import { signedIn } from "../middleware/session.middleware";
 import type { Services } from "../services";
-import { type Api, BY_ID, gives, OR_AN_ERROR, takes, WITH_TOKEN } from "./api";
+import { type Api, BY_ID, gives, mayTake, OR_AN_ERROR, takes, WITH_TOKEN } from "./api";
 import { callerOf } from "./network";
 
 const THE_TRADE = { 200: gives(tradeSchema, "The trade as it now is"), ...OR_AN_ERROR };
@@ -91,7 +91,7 @@ export function addTradeRoutes(api: Api, services: Services): void {
       summary: "Cancel your trade, or reject an open one by its code",
       security: WITH_TOKEN,
       middleware: [signedIn(services), smallBody, bodyMayBeEmpty] as const,
-      request: { ...BY_ID, body: { ...takes(cancellationSchema).body, required: false } },
+      request: { ...BY_ID, ...mayTake(cancellationSchema) },
       responses: THE_TRADE,
     }),
     async (c) => {

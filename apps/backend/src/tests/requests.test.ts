@@ -1,10 +1,12 @@
 import { errorAnswerSchema, LIMITS } from "@kratje/schemas";
 import { call, overHttp, syncer } from "@kratje/test/support/calls";
-import { aBeer, aCollection } from "@kratje/test/support/wire-samples";
-import { expect, test } from "vitest";
+import { aBeer, aCollection, aGroup } from "@kratje/test/support/wire-samples";
+import { request } from "node:http";
+import { expect, test, vi } from "vitest";
 import { backendForFile } from "./backend-for-file";
 
-const backend = await backendForFile();
+const logger = { info: vi.fn(), error: vi.fn() };
+const backend = await backendForFile({ logger });
 const http = overHttp(backend.url);
 
 async function post(path, body, type = "application/json") {
@@ -53,6 +55,28 @@ test("a push of exactly the size limit is taken", async () => {
   const body = { changes: { beers: [aBeer()] }, padding: "" };
   body.padding = " ".repeat(LIMITS.pushBytes - JSON.stringify(body).length);
   expect((await call(http, "POST /sync", { token, body })).body.rejected).toEqual([]);
+});
+
+test("a share call needs no body, and takes its id in upper case", async () => {
+  const [account, group] = [await backend.signIn(), aGroup()];
+  await syncer(http, account).push({ groups: [group] });
+  const route = `POST /groups/${group.id.toUpperCase()}/share`;
+  expect((await call(http, route, account)).outcome).toBe("200");
+});
+
+test("an upload that stalls holds up no other, and breaking it off is no fault", async () => {
+  const account = await backend.signIn();
+  const headers = { authorization: `Bearer ${account.token}`, "content-length": 100_000 };
+  const upload = request(`${backend.url}/sync`, { method: "POST", headers });
+  await new Promise((sent) => upload.on("error", () => undefined).write("{", sent));
+  const beers = Array.from({ length: 200 }, () => aBeer());
+  expect(await syncer(http, account).push({ beers })).toEqual([]);
+
+  logger.info.mockClear();
+  upload.destroy();
+  const [answered] = await vi.waitUntil(() => logger.info.mock.lastCall, 30_000);
+  expect(answered.status).toBe(400);
+  expect(logger.error).not.toHaveBeenCalled();
 });
 
 test.each(["GET /nothing", "PUT /sync", "GET /%E0%A4%A"])("%s is not found", async (route) => {
