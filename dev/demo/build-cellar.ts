@@ -1,21 +1,13 @@
 import { dayOf } from "@kratje/rules/days";
 import { DAY_MS } from "@kratje/rules/durations";
 import { UNSHARED } from "@kratje/rules/merge";
-import type { Collection } from "@kratje/schemas";
+import { type Collection, emptyCollection } from "@kratje/schemas";
 import { randomUUID } from "node:crypto";
 import type { BatchPlan, BeerPlan } from "./cellar-plan";
 
 /** The records that a collector who followed the plans would have at `now`. */
 export function buildCellar(plans: readonly BeerPlan[], now: number): Collection {
-  const cellar: Collection = {
-    beers: [],
-    batches: [],
-    consumptions: [],
-    adjustments: [],
-    tastings: [],
-    groups: [],
-    group_members: [],
-  };
+  const cellar = emptyCollection();
   const ago = (days: number): string => new Date(now - days * DAY_MS).toISOString();
   const dayIn = (days?: number): string | null =>
     days === undefined ? null : dayOf(now + days * DAY_MS);

@@ -4,7 +4,6 @@
  */
 
 export const SYMBOLOGIES = ["ean13", "ean8", "upc_a", "upc_e"] as const;
-export type Symbology = (typeof SYMBOLOGIES)[number];
 
 export type BarcodeProblem = "digits" | "length" | "check_digit";
 

@@ -1,6 +1,6 @@
 import type { Batch, Place } from "@kratje/schemas";
 import type { ListedBeer } from "./listing";
-import { nameKey } from "./name-key";
+import { spellingKey } from "./spelling-key";
 import { type Timing, timingsOn } from "./timing";
 
 /** From the first figure up to, but not including, the second. */
@@ -11,7 +11,7 @@ export const ABV_BANDS = {
   strong: [8, 11],
   heavy: [11, Infinity],
 } as const;
-export type AbvBand = keyof typeof ABV_BANDS;
+type AbvBand = keyof typeof ABV_BANDS;
 
 export interface BeerFilter {
   place?: Place;
@@ -32,7 +32,7 @@ interface Circumstances {
 }
 
 const isNamed = (name: string | null, wanted: string | undefined): boolean =>
-  wanted === undefined || (name !== null && nameKey(name) === nameKey(wanted));
+  wanted === undefined || (name !== null && spellingKey(name) === spellingKey(wanted));
 
 const inBand = (abv: number | null, band: AbvBand): boolean =>
   abv !== null && abv >= ABV_BANDS[band][0] && abv < ABV_BANDS[band][1];

@@ -3,7 +3,7 @@ import { groupBy } from "./arrays";
 import { totalBottles } from "./counts";
 import { filterBeers } from "./filters";
 import type { ListedBeer } from "./listing";
-import { nameKey } from "./name-key";
+import { spellingKey } from "./spelling-key";
 import { sortBeers, usualOrder } from "./sorting";
 import type { Timing } from "./timing";
 
@@ -47,10 +47,12 @@ function valuesOf(batches: Batch[]): Overview["values"] {
 }
 
 function stylesOf(beers: ListedBeer[]): Share<string>[] {
-  return [...groupBy(beers, ({ style }) => style && nameKey(style)).values()].flatMap((alike) => {
-    const key = alike[0]?.style;
-    return key ? { key, bottles: alike.reduce((sum, beer) => sum + beer.bottles, 0) } : [];
-  });
+  return [...groupBy(beers, ({ style }) => style && spellingKey(style)).values()].flatMap(
+    (alike) => {
+      const key = alike[0]?.style;
+      return key ? { key, bottles: alike.reduce((sum, beer) => sum + beer.bottles, 0) } : [];
+    },
+  );
 }
 
 function yearsOf(batches: Batch[]): Share<number>[] {

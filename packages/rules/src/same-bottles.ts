@@ -1,5 +1,5 @@
 import type { Batch } from "@kratje/schemas";
-import { nameKey } from "./name-key";
+import { spellingKey } from "./spelling-key";
 
 export type Spot = Pick<Batch, "place" | "shelf">;
 
@@ -15,7 +15,7 @@ const TRAITS = [
 type Bottles = Spot & Pick<Batch, (typeof TRAITS)[number]>;
 
 export function sameSpot(a: Spot, b: Spot): boolean {
-  return a.place === b.place && nameKey(a.shelf ?? "") === nameKey(b.shelf ?? "");
+  return a.place === b.place && spellingKey(a.shelf ?? "") === spellingKey(b.shelf ?? "");
 }
 
 /** Whether nothing tells the two apart, so that they can be one batch. */

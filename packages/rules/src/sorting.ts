@@ -1,6 +1,6 @@
 import { totalBottles } from "./counts";
 import type { ListedBeer } from "./listing";
-import { nameKey } from "./name-key";
+import { spellingKey } from "./spelling-key";
 
 type Key = string | number | null;
 
@@ -13,7 +13,7 @@ function earliest(keys: Key[]): Key {
 
 const KEYS = {
   name: (beer) => beer.sort_key,
-  brewery: (beer) => beer.brewery && nameKey(beer.brewery),
+  brewery: (beer) => beer.brewery && spellingKey(beer.brewery),
   abv: (beer) => beer.abv,
   count: (beer) => totalBottles(beer.batches),
   year: (beer) => earliest(beer.batches.map((batch) => batch.year)),

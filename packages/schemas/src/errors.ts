@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export const ERROR_CODES = [
+const ERROR_CODES = [
   // Any request
   "invalid_request",
   "not_found",

@@ -65,7 +65,7 @@ export type Batch = z.infer<typeof batchSchema>;
 
 export const TAKE_OUT_REASONS = ["drunk", "gifted", "poured_out"] as const;
 
-export const consumptionSchema = z.object({
+const consumptionSchema = z.object({
   id: idField,
   batch_id: idField,
   quantity: quantityField,
@@ -75,7 +75,7 @@ export const consumptionSchema = z.object({
 });
 export type Consumption = z.infer<typeof consumptionSchema>;
 
-export const adjustmentSchema = z
+const adjustmentSchema = z
   .object({
     id: idField,
     batch_id: idField,
@@ -122,7 +122,7 @@ export const groupSchema = z.object({
 });
 export type Group = z.infer<typeof groupSchema>;
 
-export const groupMemberSchema = z.object({
+const groupMemberSchema = z.object({
   group_id: idField,
   beer_id: idField,
   updated_at: stampField,
@@ -145,6 +145,18 @@ export const TABLES = Object.keys(RECORD_SCHEMAS) as TableName[];
 
 export type Records = { [T in TableName]: z.infer<(typeof RECORD_SCHEMAS)[T]> };
 export type Collection = { [T in TableName]: Records[T][] };
+
+export function emptyCollection(): Collection {
+  return {
+    beers: [],
+    batches: [],
+    consumptions: [],
+    adjustments: [],
+    tastings: [],
+    groups: [],
+    group_members: [],
+  };
+}
 
 export const collectionSchema = z.object(
   Object.fromEntries(TABLES.map((table) => [table, z.array(RECORD_SCHEMAS[table])])) as {

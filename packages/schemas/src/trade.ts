@@ -14,7 +14,7 @@ export type Acceptance = z.infer<typeof acceptanceSchema>;
 export const cancellationSchema = z.object({ code: typedCodeField.nullish() });
 
 /** What goes over with a bottle. Its price, place and notes stay behind. */
-export const tradeItemSchema = z.object({
+const tradeItemSchema = z.object({
   ...labelSchema.shape,
   ...beerSchema.pick({ barcode: true, catalog_id: true }).shape,
   ...batchSchema.pick({ size_ml: true, year: true, best_before: true }).shape,

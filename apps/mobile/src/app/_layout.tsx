@@ -2,7 +2,7 @@ import { type ErrorBoundaryProps, Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { CellarOpener } from "@/components/startup/CellarOpener";
 import { CrashScreen } from "@/components/startup/CrashScreen";
-import { Providers } from "@/components/startup/Providers";
+import { Surroundings } from "@/components/startup/Surroundings";
 import { AccountProvider } from "@/contexts/account-context";
 import { NoticeProvider } from "@/contexts/notice-context";
 import { OverlayProvider } from "@/contexts/overlay-context";
@@ -12,15 +12,15 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 export function ErrorBoundary(props: ErrorBoundaryProps): ReactNode {
   return (
-    <Providers>
+    <Surroundings>
       <CrashScreen {...props} />
-    </Providers>
+    </Surroundings>
   );
 }
 
-export default function AppLayout(): ReactNode {
+export default function KratjeLayout(): ReactNode {
   return (
-    <Providers>
+    <Surroundings>
       <CellarOpener>
         <NoticeProvider>
           <AccountProvider>
@@ -30,6 +30,6 @@ export default function AppLayout(): ReactNode {
           </AccountProvider>
         </NoticeProvider>
       </CellarOpener>
-    </Providers>
+    </Surroundings>
   );
 }

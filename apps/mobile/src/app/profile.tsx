@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccountOnly } from "@/components/account/AccountOnly";
-import { ProfilePage } from "@/components/profile/ProfilePage";
+import { CapsAndWall } from "@/components/profile/CapsAndWall";
 import { Screen } from "@/components/Screen";
 
 export default function ProfileRoute(): ReactNode {
@@ -13,7 +13,7 @@ export default function ProfileRoute(): ReactNode {
       invitation={t("profile.invitation")}
     >
       <Screen title={t("profile.title")}>
-        <ProfilePage />
+        <CapsAndWall />
       </Screen>
     </AccountOnly>
   );

@@ -5,7 +5,7 @@ import { type DeviceState, readDeviceState } from "./device-state";
 import { Edit, type Sources } from "./edit";
 import { type ListingChange, settle } from "./settle";
 
-export interface CellarChange extends ListingChange {
+interface CellarChange extends ListingChange {
   tables: ReadonlySet<keyof DeviceTables>;
   /** Whether there is something new to tell or ask the server. */
   wantsSync: boolean;

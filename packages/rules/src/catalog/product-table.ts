@@ -7,7 +7,7 @@ import { type FieldProblem, type Product, screenProduct } from "./product";
 
 type Field = keyof Product;
 
-export interface RowProblem extends FieldProblem {
+interface RowProblem extends FieldProblem {
   /** As a spreadsheet numbers it. */
   row: number;
 }

@@ -13,7 +13,7 @@ import { Unanswered } from "../Unanswered";
 import { WallOfFame } from "./WallOfFame";
 import { WallOptIn } from "./WallOptIn";
 
-export function ProfilePage(): ReactNode {
+export function CapsAndWall(): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
   const { account } = useOnline();

@@ -8,7 +8,7 @@ import { makeQueryClient } from "@/lib/query-client";
 import { makeStore } from "@/store";
 
 /** All that a screen needs besides the collection, so that an error screen can do without it. */
-export function Providers({ children }: PropsWithChildren): ReactNode {
+export function Surroundings({ children }: PropsWithChildren): ReactNode {
   const [store] = useState(makeStore);
   const [queryClient] = useState(makeQueryClient);
 
