@@ -36,6 +36,7 @@ export function buildBackend(): Promise<string> {
 /** The production build as a process of its own, on a free loopback port. */
 export async function startBackendProcess(
   settings: { DATABASE_URL: string; SMTP_URL: string } & Record<string, string>,
+  onLog?: (line: string) => void,
 ): Promise<BackendProcess> {
   const folder = await buildBackend();
   const env = {
@@ -53,7 +54,10 @@ export async function startBackendProcess(
   let complaint = "";
   let lastLine = "{}";
   child.stderr.on("data", (text) => (complaint += text));
-  const lines = createInterface(child.stdout).on("line", (line) => (lastLine = line));
+  const lines = createInterface(child.stdout).on("line", (line) => {
+    lastLine = line;
+    onLog?.(line);
+  });
 
   const start = await Promise.race([once(lines, "line"), exitCode]);
   if (!Array.isArray(start)) throw new Error(`The backend ended with ${start}. ${complaint}`);

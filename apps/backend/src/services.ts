@@ -8,7 +8,7 @@ export interface Clock {
   now(): number;
 }
 
-export type Logger = Record<"info" | "error", (facts: object, message: string) => void>;
+export type Logger = Record<"info" | "warn" | "error", (facts: object, message: string) => void>;
 
 /** Everything that the backend needs from outside. An entry point builds it and hands it in. */
 export interface Services {

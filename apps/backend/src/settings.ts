@@ -25,7 +25,8 @@ export const serverSettings = databaseSettings.extend({
   HOST: z.string().default("127.0.0.1"),
   PORT: wholeNumber(0, 65_535).default(4000),
   TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
-  LOG_LEVEL: z.enum(["info", "error", "silent"], "must be info, error or silent").default("info"),
+  // No level leaves out the deleted accounts, which a restore needs.
+  LOG_LEVEL: z.enum(["info", "warn"], "must be info or warn").default("info"),
 });
 
 /** An empty setting counts as unset. The error names each wrong setting, and never its value. */

@@ -2,9 +2,8 @@ import { readProductTable } from "@kratje/rules/catalog/product-table";
 import iconv from "iconv-lite";
 import { isUtf8 } from "node:buffer";
 import { readFile } from "node:fs/promises";
-import { resolve } from "node:path";
 import { loadProducts } from "../controllers/curation.controller";
-import { runCommand } from "../run-command";
+import { pathAsTyped, runCommand } from "../run-command";
 
 const UTF_16_MARKS = ["fffe", "feff"];
 
@@ -17,10 +16,8 @@ function decode(bytes: Buffer): string {
 await runCommand("The file was not loaded", async (store) => {
   const [file, ...surplus] = process.argv.slice(2);
   if (!file || surplus.length > 0) throw new Error("Usage: npm run catalog:load -- FILE");
-  // npm runs a script from the project's root, wherever it was typed.
-  const path = resolve(process.env.INIT_CWD ?? "", file);
 
-  const { products, problems } = readProductTable(decode(await readFile(path)));
+  const { products, problems } = readProductTable(decode(await readFile(pathAsTyped(file))));
   for (const { row, field, problem } of problems) console.log(`Row ${row}, ${field}: ${problem}`);
   const added = await loadProducts(store, products, Date.now());
   console.log(

@@ -1,5 +1,6 @@
 import { withoutParty } from "@kratje/rules/trades/lifecycle";
 import { randomUUID } from "node:crypto";
+import { logDeletion } from "../deletion-log";
 import { keyedHash } from "../secrets";
 import type { Services } from "../services";
 import type { Queries } from "../store/store";
@@ -26,8 +27,8 @@ export async function removeUser({ users, trades }: Queries, userId: string): Pr
   return true;
 }
 
-export function deleteAccount(services: Services, userId: string): Promise<void> {
-  return services.store.transaction(async (queries) => {
+export async function deleteAccount(services: Services, userId: string): Promise<void> {
+  await services.store.transaction(async (queries) => {
     const user = await queries.users.find(userId);
     if (!user) return;
 
@@ -41,4 +42,5 @@ export function deleteAccount(services: Services, userId: string): Promise<void>
       await allowance(services, name, userId, queries).forget();
     }
   });
+  logDeletion(services.logger, userId);
 }

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { describeFault } from "../describe-fault";
 import type { Services } from "../services";
 import type { Store } from "../store/store";
+import { removeUser } from "./account.controller";
 
 export async function databaseAnswers({ store, logger }: Services): Promise<boolean> {
   try {
@@ -31,4 +32,13 @@ export function recoverFromRestore(store: Store): Promise<void> {
     await records.unshareAllGroups();
     await trades.cancelUndecided();
   });
+}
+
+/** Says how many of these accounts a backup had brought back. */
+export async function deleteAgain(store: Store, userIds: readonly string[]): Promise<number> {
+  let deleted = 0;
+  for (const userId of userIds) {
+    if (await store.transaction((queries) => removeUser(queries, userId))) deleted++;
+  }
+  return deleted;
 }

@@ -28,13 +28,16 @@ afterEach(() => Promise.all([db.destroy(), inbox.close()]).then(database.drop));
 
 const changes = { beers: [aBeer({ updated_at: new Date().toISOString() })] };
 
-async function start(settings = {}) {
-  const server = await startBackendProcess({
-    DATABASE_URL: database.url,
-    SMTP_URL: inbox.smtpUrl,
-    PGAPPNAME: "backend",
-    ...settings,
-  });
+async function start(settings = {}, onLog?) {
+  const server = await startBackendProcess(
+    {
+      DATABASE_URL: database.url,
+      SMTP_URL: inbox.smtpUrl,
+      PGAPPNAME: "backend",
+      ...settings,
+    },
+    onLog,
+  );
   onTestFinished(() => server.stop("SIGKILL"));
   return { ...server, ...overHttp(server.url) };
 }
@@ -43,6 +46,14 @@ async function operate(command, ...args) {
   const script = `${await buildBackend()}/commands/${command}.mjs`;
   const env = { ...process.env, DATABASE_URL: database.url };
   return (await promisify(execFile)(process.execPath, [script, ...args], { env })).stdout;
+}
+
+async function fileWith(content) {
+  const folder = await mkdtemp(join(tmpdir(), "kratje-operator-"));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  const file = join(folder, "input");
+  await writeFile(file, content);
+  return file;
 }
 
 /** Does something while a push is stuck behind the user's lock. */
@@ -116,14 +127,28 @@ test("the after-restore command makes a running backend reset its devices", asyn
   expect((await device.pull(cursor)).reset).toBe(true);
 });
 
+test("the after-restore command deletes again the accounts that the log names", async () => {
+  const log = [];
+  const server = await start({}, (line) => log.push(JSON.stringify({ wrapped: line })));
+  const [leaver, stayer] = [
+    await quickSignIn(store, Date.now()),
+    await quickSignIn(store, Date.now()),
+  ];
+  await call(server, "DELETE /account", leaver);
+  await server.stop();
+  expect(log.join()).not.toContain(leaver.email);
+
+  await store.users.add(leaver.user_id, leaver.email);
+  expect(await operate("after-restore", await fileWith(log.join("\n")))).toMatch(/again .*: 1\./);
+  expect(await db.selectFrom("users").select("id").execute()).toEqual([{ id: stayer.user_id }]);
+  await expect(operate("after-restore", "no-such.log")).rejects.toThrow("no-such.log");
+});
+
 test.each(["utf-8", "utf-16le", "windows-1252"])(
   "the load command fills a new database from a file in %s, and reports its invalid rows",
   async (encoding) => {
-    const folder = await mkdtemp(join(tmpdir(), "kratje-catalog-"));
-    onTestFinished(() => rm(folder, { recursive: true }));
-    const file = join(folder, "barcodes.csv");
     const text = "barcode;name\r\n01810622;Cœur d’Été\r\n123;Short\r\n";
-    await writeFile(file, iconv.encode(text, encoding, { addBOM: true }));
+    const file = await fileWith(iconv.encode(text, encoding, { addBOM: true }));
 
     expect(await operate("catalog-load", file)).toBe(
       "Row 3, barcode: Not 8, 12 or 13 digits long\n1 added, 0 already in the catalog, 1 invalid.\n",

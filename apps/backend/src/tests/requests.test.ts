@@ -5,7 +5,7 @@ import { request } from "node:http";
 import { expect, test, vi } from "vitest";
 import { backendForFile } from "./backend-for-file";
 
-const logger = { info: vi.fn(), error: vi.fn() };
+const logger = { info: vi.fn(), warn: vi.fn(), error: vi.fn() };
 const backend = await backendForFile({ logger });
 const http = overHttp(backend.url);
 
