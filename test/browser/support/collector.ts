@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { expect, type Locator, type Page } from "@playwright/test";
+import { expect, type FileChooser, type Locator, type Page } from "@playwright/test";
 
 /** Labels of form fields, with what to type. */
 type Texts = Record<string, string>;
@@ -120,15 +120,22 @@ export class Collector {
     await expect(this.text("Up to date")).toBeVisible();
   }
 
-  /** On the import screen: answers the file picker with this file. */
+  /** On the import screen. */
+  async openFilePicker(
+    button: string | RegExp = /^Choose (a|another) file$/,
+  ): Promise<FileChooser> {
+    const chooser = this.page.waitForEvent("filechooser");
+    await this.tap(button);
+    return chooser;
+  }
+
   async chooseFile(
     name: string,
     content: string | Uint8Array,
-    button: string | RegExp = /^Choose (a|another) file$/,
+    button?: string | RegExp,
   ): Promise<void> {
-    const chooser = this.page.waitForEvent("filechooser");
-    await this.tap(button);
-    await (await chooser).setFiles({ name, mimeType: "", buffer: Buffer.from(content) });
+    const picker = await this.openFilePicker(button);
+    await picker.setFiles({ name, mimeType: "", buffer: Buffer.from(content) });
   }
 
   /** Restarts the app on Settings, and returns the exported file's text. */

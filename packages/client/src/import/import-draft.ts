@@ -1,6 +1,12 @@
 import type { Draft, DraftBeer } from "@kratje/rules/import/drafts";
 import type { PlannedGroup } from "@kratje/rules/import/group-plan";
-import { type ImportPlan, planImport, type PlannedBeer } from "@kratje/rules/import/import-plan";
+import {
+  type ImportPlan,
+  planImport,
+  type PlannedBeer,
+  tally,
+} from "@kratje/rules/import/import-plan";
+import { forEachPaced } from "@kratje/rules/import/pace";
 import { type Batch, type Beer, LISTS, type Tasting } from "@kratje/schemas";
 import type { Edit } from "../cellar/edit";
 import { deleteBatches } from "../edits/batches";
@@ -12,6 +18,18 @@ import { readById, readCollection } from "../queries/records";
 import { inSteps, type OnProgress } from "./progress";
 
 const idsOf = (records: readonly { id: string }[]): string[] => records.map(({ id }) => id);
+
+/**
+ * Gives out new ids in order. In random order each step would touch every page of every index,
+ * and a large import would slow down as those outgrow SQLite's cache.
+ */
+async function orderedIds(edit: Edit, additions: readonly PlannedBeer[]): Promise<() => string> {
+  const { beers, batches, tastings } = tally(additions);
+  const ids: string[] = [];
+  await forEachPaced(Array(beers + batches + tastings), () => ids.push(edit.newId()));
+  ids.sort().reverse();
+  return () => ids.pop() ?? edit.newId();
+}
 
 async function moveToStock(edit: Edit, beers: readonly Beer[]): Promise<Undo> {
   await edit.revise("beers", beers, { list: "stock" });
@@ -26,10 +44,11 @@ async function moveToStock(edit: Edit, beers: readonly Beer[]): Promise<Undo> {
 async function addBeers(
   edit: Edit,
   additions: readonly PlannedBeer[],
+  nextId: () => string,
   newIds: Map<DraftBeer, string>,
 ): Promise<Undo> {
   const now = edit.stamp();
-  const fresh = () => ({ id: edit.newId(), updated_at: now, deleted: false });
+  const fresh = () => ({ id: nextId(), updated_at: now, deleted: false });
   const beers: Beer[] = [];
   const restocked: Beer[] = [];
   const batches: Batch[] = [];
@@ -89,11 +108,12 @@ export async function importDraft(
   { addRepeats = false, onProgress }: { addRepeats?: boolean; onProgress?: OnProgress } = {},
 ): Promise<{ plan: ImportPlan; undo: Undo }> {
   const plan = await planImport(draft, await readCollection(edit.db), addRepeats);
+  const nextId = await orderedIds(edit, plan.additions);
   const newIds = new Map<DraftBeer, string>();
   const undos: Undo[] = [];
   await inSteps(
     plan.additions,
-    async (step) => undos.push(await addBeers(edit, step, newIds)),
+    async (step) => undos.push(await addBeers(edit, step, nextId, newIds)),
     (done) => onProgress?.(done / plan.additions.length),
   );
   for (const group of plan.groups) undos.push(await fillGroup(edit, group, newIds));
