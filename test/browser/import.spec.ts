@@ -1,4 +1,4 @@
-import { CELLAR_SHEET, lines, workbook } from "../support/import-samples";
+import { CELLAR_SHEET, lines, UNTAPPD_CHECKINS, workbook } from "../support/import-samples";
 import { newAddress } from "../support/quick-sign-in";
 import { expect, test } from "./support/fixtures";
 
@@ -37,6 +37,14 @@ test("an import reaches a second device, where the same file adds nothing", asyn
   await expect(tablet.text("You already have everything in this file.")).toBeVisible();
   await tablet.page.goto("/");
   await expect(tablet.row("Mørk Porter")).toHaveAccessibleName(/4 bottles/);
+});
+
+test("check-ins lead to the Done list", async ({ app, page }) => {
+  await page.goto("/import");
+  await app.chooseFile("checkins.csv", UNTAPPD_CHECKINS);
+  await app.tap("Import", "Go to your lists");
+  await expect(app.tab("Done 2")).toHaveAttribute("aria-selected", "true");
+  await expect(app.row("Night Ferry")).toBeInViewport();
 });
 
 test("a guest's export opens on a new phone", async ({ app, openPhone }) => {

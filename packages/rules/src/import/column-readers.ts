@@ -24,7 +24,7 @@ const dateColumn =
   ({ texts, choices }: Column): CellReader<string> => {
     const { proven, doubtful } = weighDayOrder(new Set(texts()));
     const read = readerFor(proven ?? choices.dayOrder ?? "day-first");
-    return (text) => (text === doubtful ? { ...read(text), cause: "day_order" } : read(text));
+    return (text) => (doubtful?.has(text) ? { ...read(text), cause: "day_order" } : read(text));
   };
 
 /** Untappd writes 0 for an unknown strength, and for a check-in without a rating. */

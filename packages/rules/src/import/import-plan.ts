@@ -113,3 +113,9 @@ export function tally(beers: readonly PlannedBeer[]): Tally {
   }
   return sum;
 }
+
+/** The list that gains the most beers. */
+export function mainList({ additions }: ImportPlan): ListName | undefined {
+  const byList = [...groupBy(additions, ({ list }) => list)];
+  return byList.sort(([, a], [, b]) => b.length - a.length)[0]?.[0];
+}

@@ -3,7 +3,7 @@ import { importDraft } from "@kratje/client/import/import-draft";
 import type { OnProgress } from "@kratje/client/import/progress";
 import { type Choices, DEFAULT_CHOICES } from "@kratje/rules/import/choices";
 import type { Draft } from "@kratje/rules/import/drafts";
-import { type ImportPlan, planImport, tally } from "@kratje/rules/import/import-plan";
+import { type ImportPlan, mainList, planImport, tally } from "@kratje/rules/import/import-plan";
 import type { Tables } from "@kratje/rules/import/open-file";
 import { readTable } from "@kratje/rules/import/read-table";
 import { type ReactNode, useState } from "react";
@@ -58,7 +58,7 @@ export function TableReview({
       { ...tally(done.plan.additions), batches: 0, groups: done.plan.groups.length },
       t,
     );
-    return { title: t("importing.imported"), amounts, undo: done.undo };
+    return { title: t("importing.imported"), amounts, list: mainList(done.plan), undo: done.undo };
   }
 
   const passedOver = t("importing.sideRows", {

@@ -50,17 +50,20 @@ export function yearCell(text: string, thisYear: number): Verdict<number> {
   return Number.isInteger(year) ? within(year, yearField(thisYear)) : UNREADABLE;
 }
 
-/** The order that a column's own dates prove, or else the first date that it leaves in doubt. */
-export function weighDayOrder(texts: Iterable<string>): { proven?: DayOrder; doubtful?: string } {
+/** The order that a column's own dates prove, or else the dates that it leaves in doubt. */
+export function weighDayOrder(texts: Iterable<string>): {
+  proven?: DayOrder;
+  doubtful?: Set<string>;
+} {
   const proofs = new Set<DayOrder>();
-  let doubtful: string | undefined;
+  const doubtful = new Set<string>();
   for (const text of texts) {
     // A date that starts with its year says nothing of the order, and a file can hold thousands.
     if (/^\d{4}\D/.test(text)) continue;
     const dayFirst = readDay(text, "day-first", "start");
     const monthFirst = readDay(text, "month-first", "start");
     if (dayFirst === monthFirst) continue;
-    if (dayFirst && monthFirst) doubtful ??= text;
+    if (dayFirst && monthFirst) doubtful.add(text);
     else proofs.add(dayFirst ? "day-first" : "month-first");
   }
   return proofs.size === 1 ? { proven: [...proofs][0] } : { doubtful };

@@ -1,7 +1,7 @@
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import { analyse } from "chardet";
 
-/** What spreadsheets write in English and Dutch. */
+/** What spreadsheets write in English and Dutch. A short list can pass for other encodings too. */
 const ENCODINGS = ["UTF-8", "UTF-16LE", "UTF-16BE", "ISO-8859-1", "windows-1252"];
 const SAMPLE_REACH = 8192;
 
