@@ -41,6 +41,10 @@ it.each(
     "mixed line ends": CELLAR_SHEET.replace("\n", "\r\n"),
     "Excel's separator hint": `sep=;\n${CELLAR_SHEET.replaceAll(",", ";")}`,
     "Dutch habits, a title and a total": windows1252(DUTCH_SHEET),
+    "a typed title, and rows of uneven length": DUTCH_SHEET.replace(/;+$/gm, "").replace(
+      "zolder",
+      "zolder, 2027",
+    ),
     "JSON records": JSON.stringify(Papa.parse(CELLAR_SHEET.trim(), { header: true }).data),
     "formatted cells on a later sheet": workbook({
       About: [["Kept since 2015"]],
@@ -162,3 +166,14 @@ describe("npm run import:preview", () => {
     });
   });
 });
+
+it.each(["utf8", "latin1"])(
+  "reads a lone accent among much English, saved as %s",
+  async (encoding) => {
+    const sheet = lines(
+      "name,notes",
+      "Cuvée,this is the best of the beers in the cellar and the one for the wedding",
+    );
+    expect((await preview(Buffer.from(sheet, encoding))).beers).toMatchObject([{ name: "Cuvée" }]);
+  },
+);

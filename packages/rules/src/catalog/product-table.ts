@@ -1,8 +1,9 @@
 import { submissionSchema } from "@kratje/schemas";
-import Papa from "papaparse";
 import { lookupKeys } from "../barcodes";
+import type { Sheet } from "../import/files/sheet";
+import { headerKey } from "../import/headers";
 import { readDecimal } from "../numbers";
-import { foldedWords, tidyText } from "../text";
+import { tidyText } from "../text";
 import { type FieldProblem, type Product, screenProduct } from "./product";
 
 type Field = keyof Product;
@@ -26,19 +27,8 @@ const HEADINGS: Record<Field, string[]> = {
   abv: ["abv", "alcohol", "alcohol100g", "alcoholpercentage"],
 };
 
-function splitIntoRows(text: string): string[][] {
-  // The headings alone settle the delimiter: decimal commas further down would mislead the guess.
-  const { delimiter } = Papa.parse(/.*\S.*/.exec(text)?.[0] ?? "").meta;
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter });
-  const [error] = errors;
-  if (!error) return data;
-  // Many programs write tab-separated text without quoting, so a quote there may be just a quote.
-  if (delimiter === "\t") return Papa.parse<string[]>(text, { delimiter, fastMode: true }).data;
-  throw new Error(`Row ${(error.row ?? 0) + 1} has a stray quotation mark.`);
-}
-
 function columnsOf(headings: readonly string[]): Map<string, number | undefined> {
-  const plain = headings.map((heading) => foldedWords(heading).join(""));
+  const plain = headings.map(headerKey);
   const columns = new Map(
     Object.entries(HEADINGS).map(([field, names]) => [
       field,
@@ -65,9 +55,9 @@ function productIn(cell: (field: Field) => string): Product | FieldProblem {
   return { field: String(issue?.path), problem: String(issue?.message) };
 }
 
-/** Reads comma, semicolon or tab separated text. Throws if it is no table of barcodes at all. */
-export function readProductTable(text: string): ProductTable {
-  const [headings, ...rows] = splitIntoRows(text.replace(/^sep=.\r?\n/, ""))
+/** Throws if the sheet is no table of barcodes at all. */
+export function readProductTable(sheet: Sheet): ProductTable {
+  const [headings, ...rows] = sheet.rows
     .map((cells, index) => ({ row: index + 1, cells: cells.map(tidyText) }))
     .filter(({ cells }) => cells.some(Boolean));
   const columns = columnsOf(headings?.cells ?? []);

@@ -1,4 +1,5 @@
 import Papa from "papaparse";
+import { findLayout } from "../layout";
 import { giveWay } from "../pace";
 import { FileRefusal } from "../problems";
 import type { Sheet } from "./sheet";
@@ -7,11 +8,21 @@ const CHARACTERS_PER_TURN = 250_000;
 // Excel hides a first line of "sep=;", and does not number it.
 const EXCEL_HINT = { comments: "sep=" };
 
+const TOP_LINES = 100;
+
+/** The header shows the separator best. A title above it, or decimal commas below, mislead Papa. */
+function headerLine(text: string): string | undefined {
+  const lines = text.split("\n", TOP_LINES);
+  return lines[
+    findLayout({ name: "", rows: lines.map((line) => line.split(/[,;|\t]/)) }).headerAt ?? -1
+  ];
+}
+
 /** CSV or TSV. */
 export function readDelimited(saved: string): Promise<Sheet> {
   const text = saved.replace(/\r\n?/g, "\n");
   // Empty lines would sway Papa's choice of separator, but the rows need them for their numbers.
-  const { delimiter } = Papa.parse(text, {
+  const { delimiter } = Papa.parse(headerLine(text) ?? text, {
     ...EXCEL_HINT,
     preview: 1,
     skipEmptyLines: "greedy",
