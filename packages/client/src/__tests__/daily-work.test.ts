@@ -1,6 +1,7 @@
 import { openTestCellar, stockBeer } from "@kratje/test/support/cellar-samples";
 import { beforeEach, describe, expect, it } from "vitest";
-import { deleteBeers } from "../edits/beers";
+import { deleteBatches } from "../edits/batches";
+import { deleteBeers, moveBeers } from "../edits/beers";
 import { takeOut } from "../edits/bottles";
 import { logAdjustments } from "../edits/ledger";
 import { moveBottles } from "../edits/moving";
@@ -52,6 +53,19 @@ describe("moving", () => {
     expect([await spread(), (await history()).length]).toEqual([["fridge 6"], 1]);
   });
 
+  it.each([0, 1])(
+    "can't be undone once side %i is counted, whether that is applied or not",
+    async (side) => {
+      const undoMove = await chill(2);
+      const { id, count } = (await shown()).batches[side];
+      for (const step of [(edit) => tally(edit, id, count), applyStockTake]) {
+        await cellar.write(step);
+        await expect(cellar.write(undoMove)).rejects.toMatchObject({ code: "cannot_undo_move" });
+      }
+      expect(await spread()).toEqual(["fridge 2", "stash 4"]);
+    },
+  );
+
   it("can't be undone while a moved bottle is drunk, and leaves no trace once it can", async () => {
     const undoMove = await chill(2);
     const [chilled] = (await shown()).batches;
@@ -89,6 +103,17 @@ describe("history", () => {
     expect(await cellar.read((db) => readTakenOut(db, { from: "2027-01", until: "2027-02" }))).toBe(
       1,
     );
+  });
+
+  it("brings a cleared-away batch back with its bottles, and their beer from Done", async () => {
+    await cellar.write((edit) => takeOut(edit, batchId, 6));
+    await cellar.write((edit) => moveBeers(edit, [beerId], "done"));
+    await cellar.write((edit) => deleteBatches(edit, [batchId]));
+    await undo((await history())[1]);
+    expect(await shown()).toMatchObject({
+      beer: { list: "stock" },
+      batches: [{ count: 6, deleted: false }],
+    });
   });
 
   it("brings a deleted beer back", async () => {
