@@ -1,11 +1,12 @@
 import { viewGroup } from "@kratje/client/api/sharing-calls";
+import { getTrade } from "@kratje/client/api/trade-calls";
 import { refreshEntry } from "@kratje/client/catalog/lookup";
 import { queueSubmission } from "@kratje/client/catalog/submissions";
 import { editBatch } from "@kratje/client/edits/batches";
 import { takeOut } from "@kratje/client/edits/bottles";
 import { addGroup, renameGroup } from "@kratje/client/edits/groups";
 import { shareGroup } from "@kratje/client/sharing/share-group";
-import { accept, confirm, offer } from "@kratje/client/trades/trading";
+import { accept, conclude, confirm, offer } from "@kratje/client/trades/trading";
 import { beforeEach, expect, it } from "vitest";
 import { createFakeBackend } from "../fake-backend/fake-backend";
 import { stockBeer } from "../support/cellar-samples";
@@ -37,6 +38,18 @@ it("counts a take-out that was still queued when the trade is confirmed", async 
   const trade = await accept(bram, await offer(anna, [{ batch_id: batchId, quantity: 2 }]), []);
   await anna.cellar.write((edit) => takeOut(edit, batchId, 5));
   await expect(confirm(anna, trade)).rejects.toMatchObject({ code: "stock_short" });
+});
+
+it("cancels a trade that a new offer replaces, and names the beer that a trade emptied", async () => {
+  const picks = [{ batch_id: (await stockBeer(anna.cellar)).batchId, quantity: 6 }];
+  const first = await accept(bram, await offer(anna, picks), []);
+  const second = await offer(anna, picks);
+  expect(await bram.account.session().call(getTrade(first.code))).toMatchObject({
+    state: "cancelled",
+  });
+
+  await confirm(anna, await accept(bram, second, []));
+  expect(await conclude(anna, second.code)).toMatchObject([{ name: "Test Tripel" }]);
 });
 
 it("won't give from a batch with a rejected change, but gives from another", async () => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
@@ -17,13 +17,14 @@ export function NoticeBar(): ReactNode {
   const notify = useNotify();
   const { absorbTaps } = useOverlays();
   const { run, failure } = useAttempt();
+  const [tried, setTried] = useState<unknown>();
   if (!notice) return null;
 
   const { text, undo } = notice;
   return (
     <View style={styles.bar} role="status">
       <Text variant="bodyMedium" style={styles.text}>
-        {(undo && failure) ?? text}
+        {(tried === notice && failure) || text}
       </Text>
       {undo && (
         <TouchableRipple
@@ -32,6 +33,7 @@ export function NoticeBar(): ReactNode {
           style={styles.button}
           onPress={() =>
             run(async () => {
+              setTried(notice);
               await cellar.write(undo);
               absorbTaps();
               notify(null);

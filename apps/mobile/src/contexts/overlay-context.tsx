@@ -2,6 +2,7 @@ import {
   createContext,
   type PropsWithChildren,
   type ReactNode,
+  use,
   useEffect,
   useMemo,
   useState,
@@ -20,7 +21,9 @@ interface Overlays {
 const DOUBLE_TAP_MS = 300;
 
 const OverlayContext = createContext<Overlays | null>(null);
+const SheetIsOpenContext = createContext(false);
 
+export const useSheetIsOpen = (): boolean => use(SheetIsOpenContext);
 export const useOverlays = (): Overlays => useProvided(OverlayContext);
 
 export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
@@ -52,7 +55,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
     <OverlayContext value={overlays}>
       <Portal.Host>
         <View style={StyleSheet.absoluteFill} collapsable={false} aria-hidden={covers > 0}>
-          {children}
+          <SheetIsOpenContext value={covers > 0}>{children}</SheetIsOpenContext>
         </View>
       </Portal.Host>
       {shields > 0 && <View style={StyleSheet.absoluteFill} collapsable={false} />}

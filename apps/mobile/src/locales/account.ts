@@ -18,6 +18,7 @@ export const account = bilingual({
     delete: "Delete account",
     deleteEffect:
       "This removes your account, your profile and the server's copy of your collection and groups, at once and for good. What you added to the catalog stays, with no link to you.",
+    erase: "Erase this phone's collection",
     eraseToo: "Also erase this phone's collection",
     eraseOn: "Nothing will be left. Export first if you want a copy.",
     eraseOff: "Leave this off to go on without an account.",
@@ -44,6 +45,7 @@ export const account = bilingual({
     delete: "Account verwijderen",
     deleteEffect:
       "Hiermee verdwijnen je account, je profiel en de kopie van je collectie en groepen op de server, meteen en voorgoed. Wat je aan de catalogus hebt toegevoegd blijft staan, zonder koppeling met jou.",
+    erase: "Collectie op deze telefoon wissen",
     eraseToo: "Wis ook de collectie op deze telefoon",
     eraseOn: "Er blijft niets over. Exporteer eerst als je een kopie wilt.",
     eraseOff: "Laat dit uit om zonder account verder te gaan.",

@@ -15,7 +15,7 @@ export const takeOut = bilingual({
     title: "Pakken",
     ofBeer: "{{name}} pakken",
     occasion: "Reden, sterren, notitie",
-    reasons: { drunk: "Gedronken", gifted: "Cadeau", poured_out: "Weggegoten" },
+    reasons: { drunk: "Gedronken", gifted: "Weggegeven", poured_out: "Weggegoten" },
     confirm_one: "Pak {{count, number}} fles",
     confirm_other: "Pak {{count, number}} flessen",
     done_one: "{{count, number}} fles gepakt",

@@ -74,7 +74,7 @@ export const profile = bilingual({
     yourCaps: "Je Caps",
     pending: "In afwachting",
     capRule:
-      "Een bier dat je aan de catalogus toevoegt of verbetert, levert een Cap op als niemand het 30 dagen lang corrigeert.",
+      "Een bier dat je aan de catalogus toevoegt of verbetert, levert een Cap op als niemand het binnen 30 dagen corrigeert.",
     caps_one: "{{count, number}} Cap",
     caps_other: "{{count, number}} Caps",
     optIn: "Zet mij op de Wall of Fame",

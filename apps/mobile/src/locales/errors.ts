@@ -37,7 +37,7 @@ export const errors = bilingual<Record<ErrorCode, string>>({
     batch_not_synced: "A change to these bottles hasn't reached the server. See Sync in Settings.",
 
     cannot_undo_move:
-      "Something has happened to the moved bottles since. Undo that first, or move them back.",
+      "These bottles have been taken out, moved or counted since. Undo that first, or move them back.",
     cannot_undo_trade: "A trade can't be undone.",
     same_spot: "They are there already. Choose another place or shelf.",
     database_too_new:
@@ -81,7 +81,7 @@ export const errors = bilingual<Record<ErrorCode, string>>({
       "Een wijziging aan deze flessen heeft de server niet bereikt. Kijk bij Synchronisatie in Instellingen.",
 
     cannot_undo_move:
-      "Er is daarna iets met de verplaatste flessen gebeurd. Maak dat eerst ongedaan, of verplaats ze terug.",
+      "Deze flessen zijn daarna gepakt, verplaatst of geteld. Maak dat eerst ongedaan, of verplaats ze terug.",
     cannot_undo_trade: "Een ruil kun je niet ongedaan maken.",
     same_spot: "Daar staan ze al. Kies een andere plek of plank.",
     database_too_new:

@@ -8,7 +8,7 @@ export const form = bilingual({
     number: "Enter a number from {{min}} to {{max}}.",
     price: "Enter a price of 0 or more, like 3.50.",
     priceTooHigh: "Enter a price below 10,000,000.",
-    day: "Enter a date like {{example}}, or just a month and year.",
+    day: "Enter a date like {{example}}, or just a month like 10/2030.",
     dayPattern: { "day-first": "dd/mm/yyyy", "month-first": "mm/dd/yyyy" },
     barcode: {
       digits: "A barcode has only digits.",
@@ -22,7 +22,7 @@ export const form = bilingual({
     currency: "Currency",
     openCalendar: "Open calendar",
     discardQuestion: "Discard your changes?",
-    discardText: "What you typed here hasn't been saved.",
+    discardText: "What you entered here hasn't been saved.",
     discard: "Discard",
     keepEditing: "Keep editing",
   },
@@ -33,7 +33,7 @@ export const form = bilingual({
     number: "Vul een getal van {{min}} tot en met {{max}} in.",
     price: "Vul een prijs van 0 of meer in, zoals 3,50.",
     priceTooHigh: "Vul een prijs onder de 10.000.000 in.",
-    day: "Vul een datum in zoals {{example}}, of alleen een maand en jaar.",
+    day: "Vul een datum in zoals {{example}}, of alleen een maand zoals 10-2030.",
     dayPattern: { "day-first": "dd-mm-jjjj", "month-first": "mm-dd-jjjj" },
     barcode: {
       digits: "Een streepjescode bestaat alleen uit cijfers.",

@@ -26,6 +26,10 @@ export const sharing = bilingual({
     copied: "Copied",
     revoke: "Revoke",
     revokeEffect: "It stops working at once, for everyone. You can make a new one later.",
+    deleteQuestion: "Delete this shared group?",
+    deleteAnyway: "Delete anyway",
+    stillOpen:
+      "Its invite code and link couldn't be revoked. If you delete the group now, they keep working until this phone syncs again.",
     endsWithGroup: "Its invite code and link stop working.",
     amounts: "Show counts and prices",
     amountsEffect: "Also shows sizes and years.",
@@ -56,6 +60,10 @@ export const sharing = bilingual({
     copied: "Gekopieerd",
     revoke: "Intrekken",
     revokeEffect: "Hij werkt dan meteen voor niemand meer. Je kunt later een nieuwe maken.",
+    deleteQuestion: "Deze gedeelde groep verwijderen?",
+    deleteAnyway: "Toch verwijderen",
+    stillOpen:
+      "De uitnodigingscode en de link konden niet worden ingetrokken. Verwijder je de groep nu, dan blijven ze werken tot deze telefoon weer synchroniseert.",
     endsWithGroup: "De uitnodigingscode en de link werken dan niet meer.",
     amounts: "Aantallen en prijzen tonen",
     amountsEffect: "Toont ook inhoud en jaar.",

@@ -24,7 +24,12 @@ export const signIn = bilingual({
     done: "Signed in as {{email}}",
     other: {
       title: "This phone holds another collection",
-      text: "It belongs to {{owner}}. Add it to {{email}}, or remove it from this phone? The other account keeps what it has either way.",
+      text: "It belongs to {{owner}}. Add it to {{email}}, or remove it from this phone?",
+      ofDeleted:
+        "It is from your earlier account, which was deleted, so this may be the only copy. Add it to your new account, or remove it from this phone?",
+      removeQuestion: "Remove this collection?",
+      removeText:
+        "Signing in as {{owner}} brings it back, unless that account was deleted. Then it is gone for good.",
       add: "Add it to this account",
       remove: "Remove it from this phone",
       loseQuestion_one: "Lose {{count, number}} change?",
@@ -57,7 +62,12 @@ export const signIn = bilingual({
     done: "Ingelogd als {{email}}",
     other: {
       title: "Op deze telefoon staat een andere collectie",
-      text: "Die is van {{owner}}. Wil je haar aan {{email}} toevoegen, of van deze telefoon halen? Het andere account houdt hoe dan ook wat het heeft.",
+      text: "Die is van {{owner}}. Wil je haar aan {{email}} toevoegen, of van deze telefoon halen?",
+      ofDeleted:
+        "Die is van je vorige account. Dat is verwijderd, dus dit kan de enige kopie zijn. Wil je haar aan je nieuwe account toevoegen, of van deze telefoon halen?",
+      removeQuestion: "Deze collectie weghalen?",
+      removeText:
+        "Inloggen als {{owner}} haalt haar terug, tenzij dat account is verwijderd. Dan is ze voorgoed weg.",
       add: "Aan dit account toevoegen",
       remove: "Van deze telefoon halen",
       loseQuestion_one: "{{count, number}} wijziging kwijtraken?",

@@ -7,6 +7,7 @@ export const trade = bilingual({
     privacy:
       "The other side sees only the bottles in the trade. Prices, places and notes never go along.",
     resume: "Back to your trade",
+    oneAtATime: "Starting another cancels it",
     offer: "Offer bottles",
     offerHow: "Pick from your Stock and show a code",
     receive: "Receive bottles",
@@ -51,6 +52,7 @@ export const trade = bilingual({
     privacy:
       "De ander ziet alleen de flessen in de ruil. Prijzen, plekken en notities gaan nooit mee.",
     resume: "Terug naar je ruil",
+    oneAtATime: "Een nieuwe ruil annuleert deze",
     offer: "Flessen aanbieden",
     offerHow: "Kies uit je Voorraad en toon een code",
     receive: "Flessen ontvangen",

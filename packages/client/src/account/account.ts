@@ -1,7 +1,6 @@
 import { type Grant, type Language, Refusal, type Verification } from "@kratje/schemas";
 import { removeAccount, requestCode, revokeToken, verifyCode } from "../api/account-calls";
-import { readQueueSize } from "../sync/outbox";
-import { disownCollection, eraseCollection, holdsRecords } from "./ownership";
+import { countUnpushed, disownCollection, eraseCollection, holdsRecords } from "./ownership";
 import { type AccountParts, resumeSession, type Session } from "./session";
 
 /** What becomes of the collection on this device when it parts with its account. */
@@ -9,7 +8,6 @@ export type LocalCopy = "keep" | "erase";
 
 export interface OtherCollection {
   email: string;
-  /** Changes that exist on this device only. */
   unpushed: number;
 }
 
@@ -61,8 +59,7 @@ export function accountOn(parts: AccountParts): Account {
       cellar.read(async (db) => {
         const { owner } = cellar.state();
         if (!owner || owner.userId === user_id || !(await holdsRecords(db))) return null;
-        const { waiting, rejected } = await readQueueSize(db);
-        return { email: owner.email, unpushed: waiting + rejected };
+        return { email: owner.email, unpushed: await countUnpushed(db) };
       }),
 
     async signIn({ token, user_id }, email, localCopy) {

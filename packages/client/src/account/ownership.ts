@@ -2,13 +2,19 @@ import { TABLES } from "@kratje/schemas";
 import { FRESH_DEVICE, NO_ACCOUNT } from "../cellar/device-state";
 import type { Edit } from "../cellar/edit";
 import type { DeviceDatabase } from "../database/tables";
-import { queueEverything } from "../sync/outbox";
+import { queueEverything, readQueueSize } from "../sync/outbox";
 
 export async function holdsRecords(db: DeviceDatabase): Promise<boolean> {
   for (const table of TABLES) {
     if (await db.selectFrom(table).select("deleted").limit(1).executeTakeFirst()) return true;
   }
   return false;
+}
+
+/** The changes that exist on this device only. */
+export async function countUnpushed(db: DeviceDatabase): Promise<number> {
+  const { waiting, rejected } = await readQueueSize(db);
+  return waiting + rejected;
 }
 
 /** Makes the collection a guest's again, so that all of it goes to the next account. */

@@ -4,6 +4,7 @@ import { type Beer, type Label, LIMITS, USUAL_SIZE_ML } from "@kratje/schemas";
 import type { TrayItem } from "../cellar/device-state";
 import type { Edit } from "../cellar/edit";
 import type { DeviceDatabase } from "../database/tables";
+import type { Undo } from "../edits/undo";
 import { lookUpBarcode } from "../queries/barcode";
 import { readBatchesOf } from "../queries/records";
 
@@ -24,7 +25,6 @@ export function addToTray(edit: Edit, barcode: string): Promise<void> {
   return edit.remember({ tray: [{ ...item, count }, ...tray.filter((other) => other !== item)] });
 }
 
-/** A count of 0 takes the item off the tray. */
 export function changeTrayItem(
   edit: Edit,
   barcode: string,
@@ -33,7 +33,15 @@ export function changeTrayItem(
   const tray = edit.state.tray.map((item) =>
     item.barcode === barcode ? { ...item, ...changes } : item,
   );
-  return edit.remember({ tray: tray.filter((item) => item.count > 0) });
+  return edit.remember({ tray });
+}
+
+export async function removeFromTray(edit: Edit, barcode: string): Promise<Undo> {
+  const removed = edit.state.tray.filter((item) => item.barcode === barcode);
+  const others = ({ state }: Edit): TrayItem[] =>
+    state.tray.filter((item) => item.barcode !== barcode);
+  await edit.remember({ tray: others(edit) });
+  return (later) => later.remember({ tray: [...removed, ...others(later)] });
 }
 
 async function readTrayLine(

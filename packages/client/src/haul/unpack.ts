@@ -7,7 +7,7 @@ import { addBeer, editBeer } from "../edits/beers";
 import { addBottles } from "../edits/bottles";
 import { findTwin } from "../edits/moving";
 import { readById } from "../queries/records";
-import { changeTrayItem, readTray } from "./tray";
+import { readTray, removeFromTray } from "./tray";
 
 const UNDESCRIBED = {
   year: null,
@@ -55,7 +55,7 @@ export async function unpackTray(edit: Edit, place: Place): Promise<number> {
     const bottles = { ...UNDESCRIBED, size_ml, place, count };
     const twin = await findTwin(edit, beerId, bottles);
     await (twin ? addBottles(edit, twin.id, count) : addBatch(edit, beerId, bottles));
-    await changeTrayItem(edit, barcode, { count: 0 });
+    await removeFromTray(edit, barcode);
     unpacked += count;
   }
   await edit.remember({ lastPlace: place });

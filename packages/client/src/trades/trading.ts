@@ -1,7 +1,7 @@
 import { touches } from "@kratje/rules/counts";
-import { Refusal, type Trade, type TradePick } from "@kratje/schemas";
+import { type Beer, isRefusal, Refusal, type Trade, type TradePick } from "@kratje/schemas";
 import type { Online } from "../account/online";
-import { acceptTrade, cancelTrade, confirmTrade, offerTrade } from "../api/trade-calls";
+import { acceptTrade, cancelTrade, confirmTrade, getTrade, offerTrade } from "../api/trade-calls";
 import { anyOf } from "../database/bulk";
 import type { DeviceDatabase } from "../database/tables";
 import { readBatchesOf, readById, readLedgerOf } from "../queries/records";
@@ -33,8 +33,20 @@ function rememberTrade({ account }: Online, { code }: Trade, picks: TradePick[])
     .write((edit) => edit.remember({ liveTrade: { code, batchIds: batchIdsOf(picks) } }));
 }
 
+/** The app follows one trade at a time, and one that it dropped would leave the other side waiting. */
+async function cancelEarlier(online: Online, except?: Trade): Promise<void> {
+  const { liveTrade } = online.cellar.state();
+  if (!liveTrade || liveTrade.code === except?.code) return;
+  try {
+    await cancel(online, await online.account.session().call(getTrade(liveTrade.code)));
+  } catch (error) {
+    if (!isRefusal(error, "not_found", "trade_closed", "trade_expired")) throw error;
+  }
+}
+
 export async function offer(online: Online, picks: TradePick[]): Promise<Trade> {
   await prepareToGive(online, batchIdsOf(picks));
+  await cancelEarlier(online);
   const trade = await online.account.session().call(offerTrade(picks));
   await rememberTrade(online, trade, picks);
   return trade;
@@ -42,6 +54,7 @@ export async function offer(online: Online, picks: TradePick[]): Promise<Trade> 
 
 export async function accept(online: Online, trade: Trade, inReturn: TradePick[]): Promise<Trade> {
   await prepareToGive(online, batchIdsOf(inReturn));
+  await cancelEarlier(online, trade);
   // Before the call, because its answer may get lost.
   await rememberTrade(online, trade, inReturn);
   return online.account.session().call(acceptTrade(trade, inReturn));
@@ -57,10 +70,25 @@ export function cancel({ account }: Online, trade: Trade): Promise<Trade> {
   return account.session().call(cancelTrade(trade));
 }
 
-/** Once the user has seen how a trade ended: fetches what it moved, and forgets it. */
-export async function conclude({ cellar, engine }: Online, code: string): Promise<void> {
+/** Once the user has seen a trade end: fetches what it moved, and returns the beers that ran out. */
+export async function conclude({ cellar, engine }: Online, code: string): Promise<Beer[]> {
   await engine.sync();
-  await cellar.write(async (edit) => {
-    if (edit.state.liveTrade?.code === code) await edit.remember({ liveTrade: null });
+  return cellar.write(async (edit) => {
+    const { liveTrade } = edit.state;
+    if (liveTrade?.code !== code) return [];
+    await edit.remember({ liveTrade: null });
+    const emptied = await edit.db
+      .selectFrom("batches")
+      .innerJoin("listings", "listings.id", "beer_id")
+      .select("beer_id")
+      .where("batches.id", "in", anyOf(liveTrade.batchIds))
+      .where("list", "=", "stock")
+      .where("bottles", "=", 0)
+      .execute();
+    return readById(
+      edit.db,
+      "beers",
+      emptied.map(({ beer_id }) => beer_id),
+    );
   });
 }

@@ -1,8 +1,9 @@
 import { offer } from "@kratje/client/trades/trading";
 import { router, useNavigation } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/ActionButton";
+import { LeaveGuard } from "@/components/form/LeaveGuard";
 import { Problem } from "@/components/Problem";
 import { Screen } from "@/components/Screen";
 import { BottlePicker } from "@/components/trade/BottlePicker";
@@ -16,10 +17,12 @@ export default function OfferRoute(): ReactNode {
   const online = useOnline();
   const navigation = useNavigation();
   const { run, busy, failure } = useAttempt();
+  const offered = useRef(false);
   const [picked, setPicked] = useState<Picked[]>([]);
 
   async function showCode(): Promise<void> {
     const { code } = await offer(online, toPicks(picked));
+    offered.current = true;
     if (navigation.isFocused()) router.replace(`/trades/${code}`);
   }
 
@@ -41,6 +44,7 @@ export default function OfferRoute(): ReactNode {
         }
       >
         <BottlePicker picked={picked} onChange={setPicked} />
+        <LeaveGuard edited={picked.length > 0} isFinished={() => offered.current} />
       </Screen>
     </TradersOnly>
   );

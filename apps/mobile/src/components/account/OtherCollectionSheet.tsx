@@ -5,8 +5,8 @@ import { Text } from "react-native-paper";
 import { useAttempt } from "@/hooks/use-attempt";
 import { ActionButton } from "../ActionButton";
 import { Problem } from "../Problem";
-import { QuestionSheet } from "../QuestionSheet";
 import { Sheet } from "../Sheet";
+import { EraseQuestion } from "./EraseQuestion";
 
 interface Props {
   email: string;
@@ -23,12 +23,9 @@ export function OtherCollectionSheet({ email, other, onDecide, onClose }: Props)
 
   if (warning) {
     return (
-      <QuestionSheet
-        title={t("signIn.other.loseQuestion", { count: other.unpushed })}
-        text={t("signIn.other.loseText", { owner: other.email })}
-        yes={t("signIn.other.removeAnyway")}
-        no={t("common.cancel")}
-        danger
+      <EraseQuestion
+        owner={other.email}
+        unpushed={other.unpushed}
         onYes={erase}
         onClose={() => setWarning(false)}
       />
@@ -49,13 +46,18 @@ export function OtherCollectionSheet({ email, other, onDecide, onClose }: Props)
           <ActionButton
             tone="side"
             label={t("signIn.other.remove")}
-            onPress={() => (other.unpushed > 0 ? setWarning(true) : run(erase))}
+            onPress={() => setWarning(true)}
           />
           <ActionButton tone="quiet" label={t("common.cancel")} onPress={onClose} />
         </>
       }
     >
-      <Text variant="bodyMedium">{t("signIn.other.text", { owner: other.email, email })}</Text>
+      <Text variant="bodyMedium">
+        {t(other.email === email ? "signIn.other.ofDeleted" : "signIn.other.text", {
+          owner: other.email,
+          email,
+        })}
+      </Text>
     </Sheet>
   );
 }

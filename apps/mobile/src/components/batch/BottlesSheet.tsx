@@ -32,10 +32,10 @@ interface Props extends PropsWithChildren<Omit<BottlesSheetProps, "onDone">> {
 export function BottlesSheet({ beer, batches, title, most, children, ...props }: Props): ReactNode {
   const { t } = useTranslation();
   const { run, failure } = useAttempt();
-  const [chosenId, setChosenId] = useState(props.batchId);
+  const [chosenId, setChosenId] = useState(props.batchId ?? batches[0]?.id);
   const [typed, setTyped] = useState("1");
 
-  const batch = batches.find(({ id }) => id === chosenId) ?? batches[0];
+  const batch = batches.find(({ id }) => id === chosenId);
   const max = batch ? most(batch) : 0;
   const quantity = readWhole(typed) ?? 0;
   const possible = quantity >= 1 && quantity <= max;
@@ -62,7 +62,11 @@ export function BottlesSheet({ beer, batches, title, most, children, ...props }:
               onChange={setTyped}
             />
             <Problem>
-              {possible || typed === "" ? failure : t("form.wholeNumber", { min: 1, max })}
+              {!batch
+                ? t("batch.gone")
+                : possible || typed === ""
+                  ? failure
+                  : t("form.wholeNumber", { min: 1, max })}
             </Problem>
           </View>
           <ActionButton

@@ -10,9 +10,9 @@ import { useNotify } from "@/contexts/notice-context";
 import { usePlaceSegments } from "@/hooks/use-place-segments";
 import { placeAndShelf, sizeAndSpot } from "@/lib/describe";
 import { asName, asWhole, optional, required } from "@/lib/forms/inputs";
+import { GuardedSheet } from "../form/GuardedSheet";
 import { SubmitButton } from "../form/SubmitButton";
 import { useEntryForm } from "../form/use-entry-form";
-import { Sheet } from "../Sheet";
 import { ShelfEntry } from "./ShelfEntry";
 
 export function MoveSheet({ batch, onClose }: { batch: Batch; onClose(): void }): ReactNode {
@@ -36,15 +36,16 @@ export function MoveSheet({ batch, onClose }: { batch: Batch; onClose(): void })
     schema,
     async save({ quantity, ...spot }) {
       const undo = await cellar.write((edit) => moveBottles(edit, batch.id, quantity, spot));
-      notify({ text: t("history.moved", { count: quantity, to: placeAndShelf(spot, t) }), undo });
+      notify({ text: t("batch.moved", { count: quantity, to: placeAndShelf(spot, t) }), undo });
     },
     onSaved: onClose,
   });
-  const place = useStore(form.store, ({ values }) => values.place);
+  const { place, shelf } = useStore(form.store, ({ values }) => values);
   const shortcuts = [...[1, 2, 4, 6].filter((count) => count < batch.count), batch.count];
 
   return (
-    <Sheet
+    <GuardedSheet
+      edited={shelf !== ""}
       title={t("batch.move")}
       subtitle={sizeAndSpot(batch, formats, t)}
       onClose={onClose}
@@ -59,6 +60,6 @@ export function MoveSheet({ batch, onClose }: { batch: Batch; onClose(): void })
         {({ ChoiceEntry }) => <ChoiceEntry label={t("batch.moveTo")} segments={places} />}
       </form.AppField>
       <form.AppField name="shelf">{() => <ShelfEntry place={place} />}</form.AppField>
-    </Sheet>
+    </GuardedSheet>
   );
 }

@@ -1,6 +1,7 @@
 import { lookupKeys, typedBarcodeKey } from "@kratje/rules/barcodes";
 import { beerIdentity } from "@kratje/rules/beer-identity";
 import { sortKey, tidyText } from "@kratje/rules/text";
+import type { Beer } from "@kratje/schemas";
 import type { Href } from "expo-router";
 import { type ReactNode, useMemo } from "react";
 import type { BeerTexts } from "@/lib/forms/beer";
@@ -13,7 +14,7 @@ const MOST_SHOWN = 3;
 
 interface Props {
   texts: BeerTexts;
-  onLeave(href: Href): void;
+  onLeave(own: Beer, href: Href): void;
 }
 
 /** Shows the user's own beers with the form's barcode, or its name and brewery, to prevent a double. */

@@ -3,16 +3,14 @@ import { useTranslation } from "react-i18next";
 import { useListSegments } from "@/hooks/use-list-segments";
 import { SubmitSwitch } from "../catalog/SubmitSwitch";
 import { Panel } from "../Panel";
-import { LabelEntry } from "./LabelEntry";
+import { LABEL_FIELDS, LabelEntry } from "./LabelEntry";
 import type { BeerForm } from "./use-beer-form";
 
 /** The children come under the name. */
 export function BeerEntries({
   form,
   schema,
-  lookup,
-  contributing,
-  setContributing,
+  catalog,
   children,
 }: PropsWithChildren<BeerForm>): ReactNode {
   const { t } = useTranslation();
@@ -20,26 +18,16 @@ export function BeerEntries({
 
   return (
     <Panel>
-      {(["name", "brewery", "style"] as const).map((field) => (
+      {LABEL_FIELDS.map((field) => (
         <form.AppField key={field} name={field}>
           {() => <LabelEntry field={field}>{field === "name" && children}</LabelEntry>}
         </form.AppField>
       ))}
-      <form.AppField name="abv">
-        {({ TextEntry }) => <TextEntry label={t("beer.abv")} inputMode="decimal" />}
-      </form.AppField>
       <form.AppField name="barcode">
         {({ TextEntry }) => <TextEntry label={t("beer.barcode")} inputMode="numeric" />}
       </form.AppField>
       <form.Subscribe selector={(state) => state.values}>
-        {(texts) => (
-          <SubmitSwitch
-            lookup={lookup}
-            label={schema.safeParse(texts).data}
-            on={contributing}
-            onChange={setContributing}
-          />
-        )}
+        {(texts) => <SubmitSwitch catalog={catalog} label={schema.safeParse(texts).data} />}
       </form.Subscribe>
       <form.AppField name="list">
         {({ ChoiceEntry }) => <ChoiceEntry label={t("beer.list")} segments={lists} />}

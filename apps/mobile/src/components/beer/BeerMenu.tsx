@@ -5,11 +5,20 @@ import { useTranslation } from "react-i18next";
 import { useUndoable } from "@/hooks/use-undoable";
 import { goBack } from "@/lib/go-back";
 import { MenuButton } from "../MenuButton";
+import { DeleteQuestion } from "./DeleteQuestion";
 import { ListChoiceSheet } from "./ListChoiceSheet";
 
-export function BeerMenu({ beer, onAddToGroup }: { beer: Beer; onAddToGroup(): void }): ReactNode {
+interface Props {
+  beer: Beer;
+  /** History can bring a deleted beer back only through its batches. */
+  hasBatches: boolean;
+  onAddToGroup(): void;
+}
+
+export function BeerMenu({ beer, hasBatches, onAddToGroup }: Props): ReactNode {
   const { t } = useTranslation();
   const undoably = useUndoable();
+  const [asking, setAsking] = useState(false);
   const [moving, setMoving] = useState(false);
 
   function remove(): void {
@@ -25,9 +34,15 @@ export function BeerMenu({ beer, onAddToGroup }: { beer: Beer; onAddToGroup(): v
         items={[
           { icon: "swap-horizontal", title: t("beer.moveToList"), onPress: () => setMoving(true) },
           { icon: "folder-plus-outline", title: t("groups.addTo"), onPress: onAddToGroup },
-          { icon: "delete-outline", title: t("common.delete"), tone: "danger", onPress: remove },
+          {
+            icon: "delete-outline",
+            title: t("common.delete"),
+            tone: "danger",
+            onPress: hasBatches ? remove : () => setAsking(true),
+          },
         ]}
       />
+      {asking && <DeleteQuestion count={1} onYes={remove} onClose={() => setAsking(false)} />}
       {moving && (
         <ListChoiceSheet beerIds={[beer.id]} current={beer.list} onClose={() => setMoving(false)} />
       )}

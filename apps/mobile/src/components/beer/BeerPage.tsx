@@ -33,7 +33,11 @@ export function BeerPage({ beer, batches, groups, tastings }: BeerInFull): React
             label={t("common.edit")}
             onPress={() => router.navigate(`/beers/${beer.id}/edit`)}
           />
-          <BeerMenu beer={beer} onAddToGroup={() => setGrouping(true)} />
+          <BeerMenu
+            beer={beer}
+            hasBatches={batches.length > 0}
+            onAddToGroup={() => setGrouping(true)}
+          />
         </>
       }
     >

@@ -1,4 +1,5 @@
 import { totalBottles } from "@kratje/rules/counts";
+import type { Beer } from "@kratje/schemas";
 import type { Href } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -19,7 +20,7 @@ export function OwnedBeerCard({
   onLeave,
 }: {
   id: string;
-  onLeave(href: Href): void;
+  onLeave(own: Beer, href: Href): void;
 }): ReactNode {
   const { t } = useTranslation();
   const { lists } = useKratjeTheme();
@@ -30,8 +31,8 @@ export function OwnedBeerCard({
   const { beer, batches } = found;
   const { accent, ink, tint } = lists[beer.list];
   const count = totalBottles(batches);
-  const open = (): void => onLeave(`/beers/${id}`);
-  const startBatch = (): void => onLeave(`/beers/${id}/batches/new`);
+  const open = (): void => onLeave(beer, `/beers/${id}`);
+  const startBatch = (): void => onLeave(beer, `/beers/${id}/batches/new`);
   const sheetProps = { beer, batches, onDone: open, onClose: () => setSheet(null) };
 
   return (

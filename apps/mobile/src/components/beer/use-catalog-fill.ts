@@ -3,9 +3,8 @@ import { useStore } from "@tanstack/react-form";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useFormats } from "@/contexts/language-context";
 import { beerTexts } from "@/lib/forms/beer";
+import { LABEL_FIELDS } from "./LabelEntry";
 import type { BeerForm } from "./use-beer-form";
-
-const LABEL_FIELDS = ["name", "brewery", "style", "abv"] as const;
 
 interface CatalogFill {
   /** The name to find suggestions for, or null if none are wanted. */
@@ -14,7 +13,7 @@ interface CatalogFill {
 }
 
 /** Fills a new beer's form from the catalog, without ever overwriting what the user has typed. */
-export function useCatalogFill({ form, lookup: { entry } }: BeerForm): CatalogFill {
+export function useCatalogFill({ form, catalog: { entry } }: BeerForm): CatalogFill {
   const formats = useFormats();
   const [pickedName, setPickedName] = useState("");
   const typed = useStore(form.store, ({ values, fieldMeta }) =>

@@ -8,18 +8,16 @@ import { wholeLabel } from "@/lib/describe";
 import { Detail } from "../Detail";
 import { FullWidth } from "../FullWidth";
 import { SwitchRow } from "../SwitchRow";
-import type { CatalogLookup } from "./use-catalog-entry";
+import type { Contribution } from "./use-contribution";
 
 interface Props {
-  lookup: CatalogLookup;
+  catalog: Contribution;
   /** Undefined while the form has a mistake in it. */
   label: Label | undefined;
-  on: boolean;
-  onChange(on: boolean): void;
 }
 
 /** Shows for an account holder whose form says something that the catalog doesn't. */
-export function SubmitSwitch({ lookup: { barcode, entry }, label, ...toggle }: Props): ReactNode {
+export function SubmitSwitch({ catalog: { barcode, entry, on, setOn }, label }: Props): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
   if (useSessionId() === null || (entry && label && sameLabel(entry, label))) return null;
@@ -31,7 +29,8 @@ export function SubmitSwitch({ lookup: { barcode, entry }, label, ...toggle }: P
       <SwitchRow
         title={t("catalog.submit")}
         details={[t("catalog.submitEffect"), standing]}
-        {...toggle}
+        on={on}
+        onChange={setOn}
       />
     </FullWidth>
   );

@@ -1,12 +1,10 @@
-import { useNavigation } from "expo-router";
-import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
+import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useNotify } from "@/contexts/notice-context";
 import { Problem } from "../Problem";
 import { Screen } from "../Screen";
 import { ScrollBody } from "../ScrollBody";
-import { DiscardQuestion } from "./DiscardQuestion";
+import { LeaveGuard } from "./LeaveGuard";
 import { SubmitButton } from "./SubmitButton";
 import type { Submission } from "./use-entry-form";
 
@@ -18,16 +16,9 @@ interface Props extends PropsWithChildren {
 /** A screen with Save above the keyboard, which asks before it lets typed text go. */
 export function FormScreen({ title, submission, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-
   // A notice from the previous screen would lie over the fields.
   const notify = useNotify();
   useEffect(() => notify(null), [notify]);
-
-  usePreventRemove(submission.edited, ({ data: { action } }) =>
-    submission.isFinished() ? navigation.dispatch(action) : setLeaving(action),
-  );
 
   return (
     <Screen
@@ -40,12 +31,7 @@ export function FormScreen({ title, submission, children }: Props): ReactNode {
       }
     >
       <ScrollBody>{children}</ScrollBody>
-      {leaving && (
-        <DiscardQuestion
-          onYes={() => navigation.dispatch(leaving)}
-          onClose={() => setLeaving(null)}
-        />
-      )}
+      <LeaveGuard {...submission} />
     </Screen>
   );
 }

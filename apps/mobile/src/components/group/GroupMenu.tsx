@@ -9,11 +9,13 @@ import { goBack } from "@/lib/go-back";
 import { IconAction } from "../IconAction";
 import { MenuButton } from "../MenuButton";
 import { GroupNameSheet } from "./GroupNameSheet";
+import { SharedDeletion } from "./SharedDeletion";
 
 export function GroupMenu({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();
   const cellar = useCellar();
   const undoably = useUndoable();
+  const [deleting, setDeleting] = useState(false);
   const [renaming, setRenaming] = useState(false);
 
   function remove(): void {
@@ -36,15 +38,15 @@ export function GroupMenu({ group }: { group: Group }): ReactNode {
           {
             icon: "delete-outline",
             title: t("groups.delete"),
-            details: [
-              t("groups.beersStay"),
-              (group.invite_code ?? group.public_slug) && t("sharing.endsWithGroup"),
-            ],
+            details: [t("groups.beersStay")],
             tone: "danger",
-            onPress: remove,
+            onPress: (group.invite_code ?? group.public_slug) ? () => setDeleting(true) : remove,
           },
         ]}
       />
+      {deleting && (
+        <SharedDeletion groupId={group.id} onDelete={remove} onClose={() => setDeleting(false)} />
+      )}
       {renaming && (
         <GroupNameSheet
           title={t("groups.rename")}

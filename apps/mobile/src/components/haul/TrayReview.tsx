@@ -1,4 +1,4 @@
-import { changeTrayItem, type TrayLine } from "@kratje/client/haul/tray";
+import { removeFromTray, type TrayLine } from "@kratje/client/haul/tray";
 import { unpackTray } from "@kratje/client/haul/unpack";
 import { totalBottles } from "@kratje/rules/counts";
 import { router } from "expo-router";
@@ -9,6 +9,7 @@ import { useNotify } from "@/contexts/notice-context";
 import { useOverlays } from "@/contexts/overlay-context";
 import { useAttempt } from "@/hooks/use-attempt";
 import { usePlaceSegments } from "@/hooks/use-place-segments";
+import { useUndoable } from "@/hooks/use-undoable";
 import { goBack } from "@/lib/go-back";
 import { ActionButton } from "../ActionButton";
 import { Detail } from "../Detail";
@@ -27,6 +28,7 @@ export function TrayReview({ lines }: { lines: TrayLine[] }): ReactNode {
   const { t } = useTranslation();
   const cellar = useCellar();
   const notify = useNotify();
+  const undoably = useUndoable();
   const places = usePlaceSegments();
   const { absorbTaps } = useOverlays();
   const { run, busy, failure } = useAttempt();
@@ -45,7 +47,7 @@ export function TrayReview({ lines }: { lines: TrayLine[] }): ReactNode {
 
   function remove({ barcode }: TrayLine): void {
     absorbTaps();
-    void run(() => cellar.write((edit) => changeTrayItem(edit, barcode, { count: 0 })));
+    undoably(t("haul.removed"), (edit) => removeFromTray(edit, barcode));
   }
 
   if (lines.length === 0) {

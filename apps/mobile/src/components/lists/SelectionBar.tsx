@@ -8,10 +8,10 @@ import { useCellar } from "@/contexts/cellar-context";
 import { useNotify } from "@/contexts/notice-context";
 import { viewChanged } from "@/store/view";
 import { themedStyles } from "@/styles/themed";
+import { DeleteQuestion } from "../beer/DeleteQuestion";
 import { ListChoiceSheet } from "../beer/ListChoiceSheet";
 import { GroupChoiceSheet } from "../group/GroupChoiceSheet";
 import { IconAction } from "../IconAction";
-import { QuestionSheet } from "../QuestionSheet";
 
 export function SelectionBar({ selection }: { selection: string[] }): ReactNode {
   const { t } = useTranslation();
@@ -62,17 +62,7 @@ export function SelectionBar({ selection }: { selection: string[] }): ReactNode 
       {sheet === "group" && (
         <GroupChoiceSheet beerIds={selection} memberOf={[]} onAdded={stop} onClose={close} />
       )}
-      {sheet === "delete" && (
-        <QuestionSheet
-          title={t("lists.deleteQuestion", { count })}
-          text={t("lists.deleteEffect")}
-          yes={t("common.delete")}
-          no={t("common.cancel")}
-          danger
-          onYes={remove}
-          onClose={close}
-        />
-      )}
+      {sheet === "delete" && <DeleteQuestion count={count} onYes={remove} onClose={close} />}
     </View>
   );
 }

@@ -1,7 +1,11 @@
+import { countUnpushed, eraseCollection } from "@kratje/client/account/ownership";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useCellar } from "@/contexts/cellar-context";
+import { useAttempt } from "@/hooks/use-attempt";
 import { useKratjeSelector } from "@/store";
+import { EraseQuestion } from "../account/EraseQuestion";
 import { ActionButton } from "../ActionButton";
 import { ButtonRow } from "../ButtonRow";
 import { Intro } from "../Intro";
@@ -10,6 +14,10 @@ import { Panel } from "../Panel";
 export function GuestCard(): ReactNode {
   const { t } = useTranslation();
   const email = useKratjeSelector((state) => state.device.owner?.email);
+  const cellar = useCellar();
+  const { run } = useAttempt({ asNotice: true });
+  const [unpushed, setUnpushed] = useState<number | null>(null);
+
   return (
     <Panel>
       {email ? (
@@ -32,6 +40,21 @@ export function GuestCard(): ReactNode {
           onPress={() => router.navigate("/sign-in")}
         />
       </ButtonRow>
+      {email && (
+        <ActionButton
+          tone="quiet"
+          label={t("account.erase")}
+          onPress={() => run(() => cellar.read(countUnpushed).then(setUnpushed))}
+        />
+      )}
+      {email && unpushed !== null && (
+        <EraseQuestion
+          owner={email}
+          unpushed={unpushed}
+          onYes={() => cellar.write(eraseCollection)}
+          onClose={() => setUnpushed(null)}
+        />
+      )}
     </Panel>
   );
 }

@@ -1,10 +1,11 @@
-import type { Trade } from "@kratje/schemas";
-import type { ReactNode } from "react";
+import type { Beer, Trade } from "@kratje/schemas";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Icon } from "react-native-paper";
 import { goBack } from "@/lib/go-back";
 import { useKratjeTheme } from "@/styles/themed";
 import { ActionButton } from "../ActionButton";
+import { MoveOffer } from "../beer/MoveOffer";
 import { Screen } from "../Screen";
 import { ScrollBody } from "../ScrollBody";
 import { Signpost } from "../Signpost";
@@ -12,13 +13,16 @@ import { BothSides } from "./BothSides";
 import { TradeStatus } from "./TradeStatus";
 import type { Ending } from "./use-trade";
 
-export function TradeEnding({
-  ending,
-  trade,
-}: {
+interface Props {
   ending: Ending;
   trade: Trade | undefined;
-}): ReactNode {
+  /** Beers of which the last bottles went. */
+  emptied: Beer[];
+}
+
+export function TradeEnding({ ending, trade, emptied }: Props): ReactNode {
+  const [answered, setAnswered] = useState(0);
+  const ranOut = emptied[answered];
   const { t } = useTranslation();
   const { colors } = useKratjeTheme();
   const failures = {
@@ -48,6 +52,14 @@ export function TradeEnding({
           </TradeStatus>
           <BothSides trade={trade} />
         </ScrollBody>
+      )}
+      {ranOut && (
+        <MoveOffer
+          key={ranOut.id}
+          beer={ranOut}
+          to="done"
+          onClose={() => setAnswered(answered + 1)}
+        />
       )}
     </Screen>
   );

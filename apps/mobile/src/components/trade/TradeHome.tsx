@@ -25,7 +25,12 @@ export function TradeHome(): ReactNode {
           <Intro icon="handshake-outline" text={t("trade.how")} />
           {live && (
             <RowPanel>
-              <LinkRow href={`/trades/${live.code}`} icon="timer-sand" title={t("trade.resume")} />
+              <LinkRow
+                href={`/trades/${live.code}`}
+                icon="timer-sand"
+                title={t("trade.resume")}
+                details={[t("trade.oneAtATime")]}
+              />
             </RowPanel>
           )}
           <RowPanel>

@@ -11,10 +11,10 @@ import { useTrade } from "./use-trade";
 /** `received` says that the user scanned or typed the code, rather than made it. */
 export function TradePage({ code, received }: { code: string; received: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { query, ending } = useTrade(code);
+  const { query, ending, emptied } = useTrade(code);
   const trade = query.data;
 
-  if (ending) return <TradeEnding ending={ending} trade={trade} />;
+  if (ending) return <TradeEnding ending={ending} emptied={emptied} trade={trade} />;
   if (!trade || (received && trade.role === "offerer")) {
     return (
       <Screen title={t("trade.title")}>

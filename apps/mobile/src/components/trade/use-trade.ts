@@ -1,8 +1,8 @@
 import { getTrade } from "@kratje/client/api/trade-calls";
 import { conclude } from "@kratje/client/trades/trading";
-import { isRefusal, type Trade } from "@kratje/schemas";
+import { type Beer, isRefusal, type Trade } from "@kratje/schemas";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useOnline } from "@/contexts/account-context";
 import { useServices } from "@/contexts/services-context";
 import { useServerQuery } from "@/hooks/use-server-query";
@@ -18,19 +18,24 @@ function endingOf({ data, error }: { data?: Trade; error: unknown }): Ending | n
 }
 
 /** Follows a trade until it ends, and then fetches the bottles that it moved. */
-export function useTrade(code: string): { query: UseQueryResult<Trade>; ending: Ending | null } {
+export function useTrade(code: string): {
+  query: UseQueryResult<Trade>;
+  ending: Ending | null;
+  emptied: Beer[];
+} {
   const online = useOnline();
   const { haptics } = useServices();
   const query = useServerQuery(getTrade(code), {
     refetchInterval: ({ state }) => (endingOf(state) ? false : POLL_MS),
   });
   const ending = endingOf(query);
+  const [emptied, setEmptied] = useState<Beer[]>([]);
 
   useEffect(() => {
     if (ending === "confirmed") haptics.success();
     // If this sync fails, a later one brings the bottles, and Settings says why.
-    if (ending) conclude(online, code).catch(() => undefined);
+    if (ending) conclude(online, code).then(setEmptied, () => undefined);
   }, [code, ending, haptics, online]);
 
-  return { query, ending };
+  return { query, ending, emptied };
 }

@@ -6,5 +6,9 @@ import { useBeer } from "@/hooks/use-collection";
 
 export default function EditBeerRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <Found query={useBeer(id)}>{({ beer }) => <EditBeerForm beer={beer} />}</Found>;
+  return (
+    <Found editing query={useBeer(id)}>
+      {({ beer }) => <EditBeerForm beer={beer} />}
+    </Found>
+  );
 }

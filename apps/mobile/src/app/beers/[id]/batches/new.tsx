@@ -6,5 +6,9 @@ import { useBeer } from "@/hooks/use-collection";
 
 export default function NewBatchRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <Found query={useBeer(id)}>{({ beer }) => <BatchForm beer={beer} />}</Found>;
+  return (
+    <Found editing query={useBeer(id)}>
+      {({ beer }) => <BatchForm beer={beer} />}
+    </Found>
+  );
 }
