@@ -3,6 +3,8 @@ import initSqlJs from "sql.js";
 
 export interface MemorySqlite extends SqlConnection {
   toFile(): Uint8Array;
+  /** Frees its memory, which is outside the reach of the garbage collector. */
+  discard(): void;
 }
 
 const engine = initSqlJs();
@@ -23,5 +25,6 @@ export async function openMemorySqlite(file?: Uint8Array): Promise<MemorySqlite>
     },
     close: () => Promise.resolve(),
     toFile: () => database.export(),
+    discard: () => database.close(),
   };
 }

@@ -2,14 +2,13 @@ import { type Account, accountOn, type LocalCopy } from "@kratje/client/account/
 import type { TokenVault } from "@kratje/client/account/session";
 import { type Server, serverAt } from "@kratje/client/api/server";
 import type { Cellar } from "@kratje/client/cellar/cellar";
-import type { SqlConnection } from "@kratje/client/database/connection";
 import { readCollection } from "@kratje/client/queries/records";
 import { syncEngine, type SyncEngine, type SyncStatus } from "@kratje/client/sync/engine";
 import { compareText } from "@kratje/rules/arrays";
 import { recordKey } from "@kratje/rules/record-key";
 import { type Collection, type Grant, TABLES } from "@kratje/schemas";
 import { openTestCellar } from "./cellar-samples";
-import { openMemorySqlite } from "./memory-sqlite";
+import { type MemorySqlite, openMemorySqlite } from "./memory-sqlite";
 import { memoryVault } from "./memory-vault";
 
 interface Backend {
@@ -36,9 +35,9 @@ export class TestDevice {
   skew = 0;
   readonly vault: TokenVault = memoryVault();
   readonly backend: Backend;
-  readonly sqlite: SqlConnection;
+  readonly sqlite: MemorySqlite;
 
-  private constructor(backend: Backend, sqlite: SqlConnection) {
+  private constructor(backend: Backend, sqlite: MemorySqlite) {
     this.backend = backend;
     this.sqlite = sqlite;
   }

@@ -11,11 +11,17 @@ const patience = { timeout: 60_000 + numRuns * 5000 };
 const backend = await startRealBackend();
 afterAll(() => backend.stop());
 
-async function agreedRecords(devices) {
-  const [records, ...others] = await Promise.all(devices.map((device) => device.records()));
-  for (const other of others) expect(other).toEqual(records);
-  for (const device of devices) expect(device.status).toMatchObject({ waiting: 0, rejected: 0 });
-  return records;
+async function endStateOf(device) {
+  expect(device.status).toMatchObject({ waiting: 0, rejected: 0 });
+  const state = { ...(await device.records()), totals: await device.cellar.read(readListTotals) };
+  device.sqlite.discard();
+  return state;
+}
+
+async function agreedState(devices) {
+  const [state, ...others] = await Promise.all(devices.map(endStateOf));
+  for (const other of others) expect(other).toEqual(state);
+  return state;
 }
 
 it(
@@ -25,15 +31,14 @@ it(
     fc.assert(
       fc.asyncProperty(orderlyHistory, async (history) => {
         const { devices, truth } = await playHistory(backend, history);
-        const { batches, groups } = await agreedRecords(devices);
+        const { batches, groups, totals } = await agreedState(devices);
         expect(Object.fromEntries(batches.map(({ id, count }) => [id, count]))).toEqual(
           truth.counts(),
         );
         expect(groups).toMatchObject([{ name: truth.groupName }]);
 
         const bottles = Object.values(truth.counts()).reduce((sum, count) => sum + count);
-        for (const { cellar } of devices)
-          expect((await cellar.read(readListTotals))[0]?.bottles ?? 0).toBe(bottles);
+        expect(totals[0]?.bottles ?? 0).toBe(bottles);
       }),
       { numRuns },
     ),
@@ -42,7 +47,7 @@ it(
 it("ends with all devices alike when clocks jump and acts coincide", patience, () =>
   fc.assert(
     fc.asyncProperty(unrulyHistory, async (history) => {
-      await agreedRecords((await playHistory(backend, history)).devices);
+      await agreedState((await playHistory(backend, history)).devices);
     }),
     { numRuns: Math.ceil(numRuns / 4) },
   ),

@@ -27,8 +27,10 @@ async function takeBackMove(
 
 /** The deletion of a batch that was empty by then: a bottle that comes back needs that batch. */
 function clearedAwayAfter(entry: LedgerEntry, others: LedgerEntry[]): Adjustment[] {
-  const isRemoval = (other: LedgerEntry): other is Adjustment => other.reason === "removed" && other.batch_id === entry.batch_id;
-  const wasEmpty = replayCounts([entry, ...others.filter((other) => !isRemoval(other))]).get(entry.batch_id) === 0;
+  const isRemoval = (other: LedgerEntry): other is Adjustment =>
+    other.reason === "removed" && other.batch_id === entry.batch_id;
+  const wasEmpty =
+    replayCounts([entry, ...others.filter((other) => !isRemoval(other))]).get(entry.batch_id) === 0;
   return wasEmpty && !("kind" in entry) ? others.filter(isRemoval) : [];
 }
 

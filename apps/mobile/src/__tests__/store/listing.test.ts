@@ -7,7 +7,7 @@ import {
   listingCompleted,
   listingOpened,
   selectBeers,
-  selectLists,
+  splitByList,
 } from "@/store/listing";
 
 // Few ids and names, so that changes often hit a listed beer and names often tie.
@@ -45,11 +45,12 @@ it("merges any run of changes to what a plain sort gives", () => {
 
 it("shows the database's totals until every beer is read, and then counts for itself", () => {
   const { dispatch, getState } = makeStore();
-  const rows = [{ id: "a", sort_key: "w", list: "stock", bottles: 6 }];
+  const rows = [{ id: "a", sort_key: "w", list: "stock", batches: [{ count: 6 }] }];
+  const stock = ({ listing }) => splitByList(listing.beers, listing.openingTotals).stock;
 
   dispatch(listingOpened({ rows, totals: [{ list: "stock", beers: 900, bottles: 4000 }] }));
-  expect(selectLists(getState()).stock).toEqual({ rows, beers: 900, bottles: 4000 });
+  expect(stock(getState())).toEqual({ rows, beers: 900, bottles: 4000 });
 
   dispatch(listingCompleted());
-  expect(selectLists(getState()).stock).toEqual({ rows, beers: 1, bottles: 6 });
+  expect(stock(getState())).toEqual({ rows, beers: 1, bottles: 6 });
 });
