@@ -14,6 +14,7 @@ const ARRIVALS_AT_A_TIME = 20;
 export class Crowd {
   people: Person[] = [];
   trades = 0;
+  private readonly trading = new Set<Person>();
   private readonly backend: TestDevice["backend"];
 
   constructor(balancer: Balancer, codeFor: (email: string) => string) {
@@ -51,15 +52,21 @@ export class Crowd {
       over,
       ...this.people.flatMap((person) => [
         repeat(2000, () => person.changeSomething(pickAny(person.devices))),
-        repeat(8000, () => this.trade(person)),
+        repeat(4000, () => this.trade(person)),
         ...person.devices.map((device) => repeat(4000, () => retrying(() => device.sync()))),
       ]),
     ]);
     await this.syncAll();
   }
 
+  /** One trade at a time for each person, because starting another cancels the first. */
   private async trade(offerer: Person): Promise<void> {
-    await swap(offerer, pickAny(this.people.filter((person) => person !== offerer)));
+    const free = this.people.filter((person) => person !== offerer && !this.trading.has(person));
+    if (this.trading.has(offerer) || free.length === 0) return;
+    const parties = [offerer, pickAny(free)] as const;
+    for (const party of parties) this.trading.add(party);
+    await swap(...parties);
+    for (const party of parties) this.trading.delete(party);
     this.trades++;
   }
 
