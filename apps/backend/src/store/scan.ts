@@ -12,6 +12,8 @@ export async function scan<Row>(
   query: Expression<Row>,
   visit: Visit<Row>,
 ): Promise<void> {
+  // Or PostgreSQL plans for the first rows only, and may walk through other users' rows for them.
+  await sql`set local cursor_tuple_fraction = 1`.execute(db);
   // In SQL, since pg-cursor would keep the connection from the queries that `visit` makes.
   const cursor = sql.id(randomUUID());
   await sql`declare ${cursor} no scroll cursor for ${query}`.execute(db);
