@@ -1,4 +1,5 @@
 import { awardAllCaps } from "@kratje/backend/controllers/caps.controller";
+import { recoverFromRestore } from "@kratje/backend/controllers/upkeep.controller";
 import { CAP_AFTER_MS } from "@kratje/rules/caps";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { aProduct } from "../support/products";
@@ -16,6 +17,12 @@ describe.each(await bothBackends())("the %s backend's Wall of Fame", (_, backend
     return user;
   }
   const wall = async () => (await (await newUser(backend)).succeed("GET /wall")).entries;
+
+  test("is empty after a restore, since anyone may have left it since the backup", async () => {
+    await member({ display_name: "Anna", on_wall: true });
+    await recoverFromRestore(backend.services.store);
+    expect(await wall()).toEqual([]);
+  });
 
   test("lists a user only while they opt in and have a name", async () => {
     const anna = await member();

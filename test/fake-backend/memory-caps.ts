@@ -51,6 +51,10 @@ export function memoryProfiles({ profiles }: MemoryTables): ProfileStore {
     async addCaps(userId, caps) {
       profiles.set(userId, { ...held(userId), caps: held(userId).caps + caps });
     },
+    async optAllOut() {
+      for (const [userId, profile] of profiles)
+        profiles.set(userId, { ...profile, on_wall: false });
+    },
     best: async (limit) =>
       [...profiles.values()]
         .flatMap(({ on_wall, display_name, caps }) =>

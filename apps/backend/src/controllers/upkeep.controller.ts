@@ -23,13 +23,14 @@ export async function removeExpired({ store, clock }: Services): Promise<void> {
 }
 
 /**
- * Makes every device sync from scratch. Withdraws share codes that may have been revoked since the
- * backup, and trades that may have been decided.
+ * Makes every device sync from scratch. Withdraws share codes and places on the Wall that may have
+ * been given up since the backup, and trades that may have been decided.
  */
 export function recoverFromRestore(store: Store): Promise<void> {
-  return store.transaction(async ({ epoch, records, trades }) => {
+  return store.transaction(async ({ epoch, profiles, records, trades }) => {
     await epoch.replace(randomUUID());
     await records.unshareAllGroups();
+    await profiles.optAllOut();
     await trades.cancelUndecided();
   });
 }

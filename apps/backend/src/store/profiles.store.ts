@@ -9,6 +9,7 @@ export interface ProfileStore {
   /** False if someone else has that name, after which the transaction can only be given up. */
   put(userId: string, choices: Omit<StoredProfile, "caps">): Promise<boolean>;
   addCaps(userId: string, caps: number): Promise<void>;
+  optAllOut(): Promise<void>;
   /** Of those who opted in and have a name: most Caps first, then by name. */
   best(limit: number): Promise<Score[]>;
 }
@@ -46,6 +47,13 @@ export function profileStore(db: Database): ProfileStore {
             .column("user_id")
             .doUpdateSet((eb) => ({ caps: eb("profiles.caps", "+", caps) })),
         )
+        .execute();
+    },
+    async optAllOut() {
+      await db
+        .updateTable("profiles")
+        .set({ on_wall: false })
+        .where("on_wall", "=", true)
         .execute();
     },
     best: (limit) =>
