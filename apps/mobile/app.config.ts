@@ -3,6 +3,9 @@ import { version } from "./package.json";
 
 const IDENTIFIER = "app.kratje";
 
+/** The stores want a number that grows with each release: 1.2.3 is 1002003. */
+const BUILD_NUMBER = version.split(".").reduce((number, part) => number * 1000 + Number(part), 0);
+
 const CAMERA_REASON = {
   en: "Kratje uses the camera to scan barcodes and trade codes. It keeps no pictures.",
   nl: "Kratje gebruikt de camera om streepjescodes en ruilcodes te scannen. Er worden geen beelden bewaard.",
@@ -25,6 +28,7 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: IDENTIFIER,
+    buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSAppTransportSecurity: {
@@ -36,6 +40,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: IDENTIFIER,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/monochrome-icon.png",

@@ -53,7 +53,7 @@ export const privacy = bilingual({
         title: "Leaving",
         facts: [
           "You can export your collection in Settings at any time.",
-          "Deleting your account removes your address, profile, collection and groups from the server at once. Catalog entries and finished trades stay, with no link to you. Server backups hold a copy until they expire.",
+          "Deleting your account removes your address, profile, collection and groups from the server at once. Catalog entries and finished trades stay, with no link to you. Server backups hold a copy until they expire. The log keeps the account's random id, so that it is deleted again if a backup is restored.",
         ],
       },
     ],
@@ -109,7 +109,7 @@ export const privacy = bilingual({
         title: "Stoppen",
         facts: [
           "Je kunt je collectie altijd exporteren in Instellingen.",
-          "Als je je account verwijdert, verdwijnen je adres, profiel, collectie en groepen meteen van de server. Bieren in de catalogus en afgeronde ruilen blijven staan, zonder koppeling met jou. In back-ups van de server blijft een kopie staan tot die verlopen.",
+          "Als je je account verwijdert, verdwijnen je adres, profiel, collectie en groepen meteen van de server. Bieren in de catalogus en afgeronde ruilen blijven staan, zonder koppeling met jou. In back-ups van de server blijft een kopie staan tot die verlopen. Het logbestand bewaart het willekeurige nummer van je account, zodat het opnieuw wordt verwijderd als er een back-up wordt teruggezet.",
         ],
       },
     ],
