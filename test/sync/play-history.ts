@@ -12,9 +12,9 @@ import type { Act, Fate, History } from "./histories";
 import { TrueCellar } from "./true-cellar";
 
 const unless =
-  (expected: ErrorCode) =>
+  (...expected: ErrorCode[]) =>
   (error: unknown): void => {
-    if (!isRefusal(error, expected)) throw error;
+    if (!isRefusal(error, ...expected)) throw error;
   };
 
 /** Plays a history on three devices of one new account, then lets them all sync in peace. */
@@ -33,7 +33,8 @@ export async function playHistory(
     const tallies = stockTakes.get(device) ?? new Map();
     stockTakes.set(device, tallies);
     const undo = await device.cellar.write(async (edit) => {
-      if (deed === "undo") return undos.get(device)?.(edit).catch(unless("cannot_undo_move"));
+      if (deed === "undo")
+        return undos.get(device)?.(edit).catch(unless("cannot_undo_deleted", "cannot_undo_move"));
       const {
         batches: all,
         groups: [group],

@@ -40,6 +40,7 @@ const ERROR_CODES = [
 
   // On the device only
   "batch_not_synced",
+  "cannot_undo_deleted",
   "cannot_undo_move",
   "cannot_undo_trade",
   "database_too_new",

@@ -36,6 +36,7 @@ export const errors = bilingual<Record<ErrorCode, string>>({
     trade_taken: "Someone else has already accepted this trade.",
     batch_not_synced: "A change to these bottles hasn't reached the server. See Sync in Settings.",
 
+    cannot_undo_deleted: "This batch has been deleted. Undo that first, in History.",
     cannot_undo_move:
       "These bottles have been taken out, moved or counted since. Undo that first, or move them back.",
     cannot_undo_trade: "A trade can't be undone.",
@@ -80,6 +81,7 @@ export const errors = bilingual<Record<ErrorCode, string>>({
     batch_not_synced:
       "Een wijziging aan deze flessen heeft de server niet bereikt. Kijk bij Synchronisatie in Instellingen.",
 
+    cannot_undo_deleted: "Deze partij is verwijderd. Maak dat eerst ongedaan, in Geschiedenis.",
     cannot_undo_move:
       "Deze flessen zijn daarna gepakt, verplaatst of geteld. Maak dat eerst ongedaan, of verplaats ze terug.",
     cannot_undo_trade: "Een ruil kun je niet ongedaan maken.",

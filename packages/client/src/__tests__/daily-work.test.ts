@@ -105,11 +105,14 @@ describe("history", () => {
     );
   });
 
-  it("brings a cleared-away batch back with its bottles, and their beer from Done", async () => {
+  it("spends no Undo on a deleted batch, and returns its bottles once that is back", async () => {
     await cellar.write((edit) => takeOut(edit, batchId, 6));
     await cellar.write((edit) => moveBeers(edit, [beerId], "done"));
     await cellar.write((edit) => deleteBatches(edit, [batchId]));
-    await undo((await history())[1]);
+    const [deletion, takenOut] = await history();
+    await expect(undo(takenOut)).rejects.toMatchObject({ code: "cannot_undo_deleted" });
+    await undo(deletion);
+    await undo(takenOut);
     expect(await shown()).toMatchObject({
       beer: { list: "stock" },
       batches: [{ count: 6, deleted: false }],

@@ -1,4 +1,5 @@
 import { replayCounts, totalBottles, touches } from "@kratje/rules/counts";
+import { batchShows } from "@kratje/rules/visibility";
 import { type Adjustment, type LedgerEntry, Refusal } from "@kratje/schemas";
 import type { Edit } from "../cellar/edit";
 import { readBatchesOf, readById, readLedgerOf, readOrRefuse } from "../queries/records";
@@ -25,24 +26,14 @@ async function takeBackMove(
     await edit.revise("batches", await readById(edit.db, "batches", [targetId]), { deleted: true });
 }
 
-/** The deletion of a batch that was empty by then: a bottle that comes back needs that batch. */
-function clearedAwayAfter(entry: LedgerEntry, others: LedgerEntry[]): Adjustment[] {
-  const isRemoval = (other: LedgerEntry): other is Adjustment =>
-    other.reason === "removed" && other.batch_id === entry.batch_id;
-  const wasEmpty =
-    replayCounts([entry, ...others.filter((other) => !isRemoval(other))]).get(entry.batch_id) === 0;
-  return wasEmpty && !("kind" in entry) ? others.filter(isRemoval) : [];
-}
-
 async function undoEntry(edit: Edit, entry: LedgerEntry): Promise<void> {
   if (entry.reason === "traded") throw new Refusal("cannot_undo_trade");
   if (entry.reason === "removed") return undoRemovals(edit, [entry]);
 
-  const beer = await readOrRefuse(
-    edit.db,
-    "beers",
-    (await readOrRefuse(edit.db, "batches", entry.batch_id)).beer_id,
-  );
+  const batch = await readOrRefuse(edit.db, "batches", entry.batch_id);
+  // Its deletion would swallow the bottles, and the Undo would be spent for nothing.
+  if (!batchShows(batch)) throw new Refusal("cannot_undo_deleted");
+  const beer = await readOrRefuse(edit.db, "beers", batch.beer_id);
   const batches = await readBatchesOf(edit.db, [beer.id]);
   const others = (await readLedgerOf(edit.db, batches)).filter(
     ({ id, deleted }) => !deleted && id !== entry.id,
@@ -50,14 +41,10 @@ async function undoEntry(edit: Edit, entry: LedgerEntry): Promise<void> {
   if ("kind" in entry && entry.to_batch_id)
     await takeBackMove(edit, entry, entry.to_batch_id, others);
 
-  const removals = clearedAwayAfter(entry, others);
-  const remaining = others.filter((other) => !removals.some(({ id }) => id === other.id));
-
   // A beer that went to Done with its last bottle comes back to Stock with it.
   const refilled =
-    totalBottles(batches) === 0 && [...replayCounts(remaining).values()].some((count) => count > 0);
+    totalBottles(batches) === 0 && [...replayCounts(others).values()].some((count) => count > 0);
   if (refilled && beer.list === "done") await edit.revise("beers", [beer], { list: "stock" });
-  await undoRemovals(edit, removals);
   await strikeOut(edit, [entry]);
 }
 
