@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import { type ReactNode, useCallback, useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
+import { useSettled } from "@/hooks/use-settled";
 import { WhileInView } from "./WhileInView";
 
 interface Props<T> extends Pick<FlashListProps<T>, "ListHeaderComponent" | "onEndReached"> {
@@ -13,6 +14,8 @@ interface Props<T> extends Pick<FlashListProps<T>, "ListHeaderComponent" | "onEn
   subject?: unknown;
 }
 
+const PIXELS_AHEAD = 250;
+const FIRST_PAINT_MS = 200;
 const UNANCHORED = { disabled: true };
 const idOf = ({ id }: { id: string }): string => id;
 
@@ -29,6 +32,8 @@ export function RowList<T extends { id: string }>({
 }: Props<T>): ReactNode {
   const ref = useRef<FlashListRef<T>>(null);
   useEffect(() => ref.current?.scrollToTop({ animated: false }), [subject]);
+  // The rows in view come first. Those just beyond it follow a moment later.
+  const drawDistance = useSettled(PIXELS_AHEAD, FIRST_PAINT_MS, 0);
   const renderItem = useCallback(({ item }: { item: T }) => renderRow(item), [renderRow]);
 
   if (rows.length === 0) return empty;
@@ -38,6 +43,7 @@ export function RowList<T extends { id: string }>({
         ref={ref}
         tabIndex={0}
         data={rows}
+        drawDistance={drawDistance}
         keyExtractor={idOf}
         renderItem={renderItem}
         ItemSeparatorComponent={Hairline}

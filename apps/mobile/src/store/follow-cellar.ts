@@ -26,14 +26,16 @@ export async function followCellar(cellar: Cellar, { dispatch }: KratjeStore): P
 
 /** Reads the rest a page at a time, so that taps and writes get their turn in between. */
 export async function completeListing(cellar: Cellar, { dispatch }: KratjeStore): Promise<void> {
-  let page: ListedBeer[] = [];
-  do {
-    const after = page.at(-1);
-    page = await cellar.read(async (db) => {
-      const listed = await readListing(db, { after, limit: PAGE });
-      dispatch(listingChanged({ listed, unlisted: [] }));
-      return listed;
-    });
-  } while (page.length === PAGE);
+  for (const list of LISTS) {
+    let page: ListedBeer[] = [];
+    do {
+      const after = page.at(-1);
+      page = await cellar.read(async (db) => {
+        const listed = await readListing(db, { list, after, limit: PAGE });
+        dispatch(listingChanged({ listed, unlisted: [] }));
+        return listed;
+      });
+    } while (page.length === PAGE);
+  }
   dispatch(listingCompleted());
 }

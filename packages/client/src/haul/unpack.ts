@@ -1,6 +1,6 @@
 import { beerIdentity } from "@kratje/rules/beer-identity";
 import { sortKey } from "@kratje/rules/text";
-import { type Beer, type Label, labelSchema, type Place } from "@kratje/schemas";
+import { type Beer, type Label, labelSchema, LISTS, type Place } from "@kratje/schemas";
 import type { Edit } from "../cellar/edit";
 import { addBatch } from "../edits/batches";
 import { addBeer, editBeer } from "../edits/beers";
@@ -23,6 +23,7 @@ async function findNamesake({ db }: Edit, label: Label): Promise<Beer | undefine
   const listed = await db
     .selectFrom("listings")
     .select("id")
+    .where("list", "in", LISTS)
     .where("sort_key", "=", sortKey(label.name))
     .execute();
   const beers = await readById(

@@ -8,7 +8,7 @@ import {
   type TableName,
   TABLES,
 } from "@kratje/schemas";
-import { anyOf, readRows } from "../database/bulk";
+import { readRows } from "../database/bulk";
 import { sql } from "../database/kysely.cjs";
 import type { DeviceDatabase } from "../database/tables";
 
@@ -24,11 +24,10 @@ export async function readWhere<T extends TableName>(
   ids: readonly string[],
 ): Promise<Records[T][]> {
   if (ids.length === 0) return [];
-  return readRows(
-    db,
-    fieldsOf(table),
-    sql<Records[T]>`select * from ${sql.table(table)} where ${sql.ref(column)} in ${anyOf(ids)}`,
-  );
+  // A join, because for `in` SQLite would first build an index of the ids.
+  const query = sql<Records[T]>`select record.* from json_each(${JSON.stringify([...new Set(ids)])})
+    cross join ${sql.table(table)} as record on ${sql.ref(`record.${column}`)} = value`;
+  return readRows(db, fieldsOf(table), query);
 }
 
 export function readById<T extends TableWithIds>(

@@ -16,6 +16,9 @@ async function mergePulled(
   pulled: readonly Records[TableName][],
 ): Promise<void> {
   if (pulled.length === 0) return;
+  const marks = edit.db.selectFrom("outbox").select("seq").where("table_name", "=", table);
+  if (!(await marks.limit(1).executeTakeFirst())) return edit.store(table, pulled);
+
   const merged = new Map(pulled.map((record) => [recordKey(record), record]));
   const outdated: number[] = [];
   for (const { seq, record } of await readQueued(

@@ -86,7 +86,6 @@ export const statements: string[] = [
     sort_key text not null,
     bottles integer not null
   ) strict, without rowid`,
-  `create index listings_by_name on listings (sort_key, id, list, bottles)`,
   `create index listings_by_list on listings (list, sort_key, id, bottles)`,
   `create table outbox (
     seq integer primary key autoincrement,
