@@ -1,5 +1,3 @@
-import { NOTES_MARK } from "./word-line";
-
 export interface Searchable {
   searchText: string;
 }
@@ -10,9 +8,10 @@ function distinctWords(rows: readonly Searchable[]): string[] {
   // Breweries and styles repeat, so dropping equal lines first leaves far fewer words to hash.
   const texts = rows.map((row) => row.searchText);
   const lines = new Set(texts.join("").split("\n"));
-  const labelLines = Array.from(lines).filter((line) => line[0] !== NOTES_MARK);
+  // The lines of barcodes and notes start with a mark instead.
+  const labelLines = Array.from(lines).filter((line) => line[0] === " ");
   const words = new Set(labelLines.join(" ").split(" "));
-  // Numbers and barcodes sort before every letter.
+  // Numbers sort before every letter.
   return Array.from(words).filter((word) => word >= "a");
 }
 
