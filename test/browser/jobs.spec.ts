@@ -1,12 +1,16 @@
 import { addBatch } from "@kratje/client/edits/batches";
 import { readCollection } from "@kratje/client/queries/records";
 import { typedBarcodeKey } from "@kratje/rules/barcodes";
-import { dayOf } from "@kratje/rules/days";
 import { batchDetails, openTestCellar, stockBeer } from "../support/cellar-samples";
+import { PHONE } from "./support/chromium";
 import { expect, test } from "./support/fixtures";
 import { seedCollection } from "./support/seed-collection";
 
-const inDays = (days) => dayOf(Date.now() + days * 86_400_000);
+/** From the phone's today, which may not be this machine's. Swedish writes dates as ISO does. */
+const inDays = (days) => {
+  const today = new Date().toLocaleDateString("sv", { timeZone: PHONE.timezoneId });
+  return new Date(Date.parse(today) + days * 86_400_000).toISOString().slice(0, 10);
+};
 
 const CELLAR = [
   [
