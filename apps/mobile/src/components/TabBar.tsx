@@ -47,7 +47,8 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: "center", gap: 3, paddingVertical: 8 },
+  // A long label takes a little more than its share, rather than being cut off.
+  tab: { flexGrow: 1, alignItems: "center", gap: 3, paddingVertical: 8 },
   pressed: { opacity: 0.6 },
   pill: {
     alignItems: "center",
