@@ -53,5 +53,6 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   title: { maxWidth: 280, fontSize: 19, lineHeight: 26, textAlign: "center" },
   text: { maxWidth: 320, textAlign: "center", color: colors.onSurfaceVariant },
-  buttons: { gap: 6, minWidth: 200, maxWidth: "100%", marginTop: 10 },
+  // The last button can scroll clear of a floating one.
+  buttons: { gap: 6, minWidth: 200, maxWidth: "100%", marginTop: 10, marginBottom: 48 },
 }));
