@@ -6,11 +6,15 @@ import { ActionButton } from "./ActionButton";
 import { Signpost } from "./Signpost";
 import { Waiting } from "./Waiting";
 
+/** A query forgets its error while it tries again, and the screen shouldn't flicker with it. */
+export function hasFailed(query: UseQueryResult): boolean {
+  return !query.isSuccess && query.errorUpdateCount > 0;
+}
+
 /** Stands in for what the server has not answered yet. */
 export function Unanswered({ queries }: { queries: UseQueryResult[] }): ReactNode {
   const { t } = useTranslation();
-  // A query forgets its error while it tries again, and the screen shouldn't flicker with it.
-  const failed = queries.filter((query) => !query.isSuccess && query.errorUpdateCount > 0);
+  const failed = queries.filter(hasFailed);
   if (!failed[0]) return <Waiting />;
 
   const { error, isFetching } = failed[0];

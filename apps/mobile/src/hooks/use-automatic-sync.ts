@@ -2,15 +2,10 @@ import type { SyncEngine } from "@kratje/client/sync/engine";
 import { keepInSync } from "@kratje/client/sync/schedule";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { AppState } from "react-native";
 import { useCellar } from "@/contexts/cellar-context";
 import { useServices } from "@/contexts/services-context";
+import { watchForeground } from "./use-on-foreground";
 import { useSessionId } from "./use-session-id";
-
-function watchForeground(onChange: (inFront: boolean) => void): () => void {
-  const subscription = AppState.addEventListener("change", (state) => onChange(state === "active"));
-  return () => subscription.remove();
-}
 
 /** Keeps a signed-in device in sync. React Query refreshes its calls on the same two signals. */
 export function useAutomaticSync(engine: SyncEngine): void {

@@ -44,6 +44,10 @@ export const viewSlice = createSlice({
         : [...selection, id];
     },
   },
+  selectors: {
+    selectIsFiltered: (view) => Object.keys(view.filter).length > 0,
+  },
 });
 
 export const { viewChanged, filterChanged, selectionToggled } = viewSlice.actions;
+export const { selectIsFiltered } = viewSlice.selectors;

@@ -1,4 +1,4 @@
-import type { ListName, Place } from "@kratje/schemas";
+import { type ListName, type Place, USUAL_SIZE_ML } from "@kratje/schemas";
 import type { DayOrder } from "../days";
 
 /** What the user says where the file is silent. */
@@ -13,7 +13,7 @@ export interface Choices {
 
 export const DEFAULT_CHOICES: Choices = {
   list: "stock",
-  size_ml: 330,
+  size_ml: USUAL_SIZE_ML,
   place: "rest",
   currency: "EUR",
   dayOrder: null,

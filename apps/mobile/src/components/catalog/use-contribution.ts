@@ -1,7 +1,7 @@
 import { queueSubmission } from "@kratje/client/catalog/submissions";
 import type { Edit } from "@kratje/client/cellar/edit";
-import { sameLabel } from "@kratje/rules/labels";
-import { type Label, labelSchema } from "@kratje/schemas";
+import { labelOf, sameLabel } from "@kratje/rules/labels";
+import type { Label } from "@kratje/schemas";
 import { useState } from "react";
 import { type CatalogLookup, useCatalogEntry } from "./use-catalog-entry";
 
@@ -20,7 +20,7 @@ export function useContribution(barcode: string | null): Contribution {
     const { entry } = lookup;
     if (!on || !barcode || (entry && sameLabel(entry, label))) return;
     await queueSubmission(edit, {
-      ...labelSchema.parse(label),
+      ...labelOf(label),
       barcode,
       base_version: entry?.version ?? null,
     });

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import { useKratjeSelector } from "@/store";
 import { selectListingComplete } from "@/store/listing";
-import { viewChanged } from "@/store/view";
+import { selectIsFiltered, viewChanged } from "@/store/view";
 import { LIST_ICONS } from "@/styles/icons";
 import { useKratjeTheme } from "@/styles/themed";
 import { ActionButton } from "../ActionButton";
@@ -30,7 +30,7 @@ export function NothingPasses(): ReactNode {
 export function EmptyList({ list }: { list: ListName }): ReactNode {
   const { t } = useTranslation();
   const colors = useKratjeTheme().lists[list];
-  const filtered = useKratjeSelector(({ view }) => Object.keys(view.filter).length > 0);
+  const filtered = useKratjeSelector(selectIsFiltered);
   const goTo = (pathname: string) => () => router.navigate({ pathname, params: { list } });
 
   if (filtered) return <NothingPasses />;

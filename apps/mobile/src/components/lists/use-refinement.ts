@@ -5,6 +5,7 @@ import { useCallback } from "react";
 import { useGroup } from "@/hooks/use-collection";
 import { useToday } from "@/hooks/use-today";
 import { useKratjeSelector } from "@/store";
+import { selectIsFiltered } from "@/store/view";
 
 interface Refinement {
   filtered: boolean;
@@ -17,7 +18,7 @@ export function useRefinement(): Refinement {
   const order = useKratjeSelector(({ view }) => view.order);
   const memberIds = useGroup(filter.groupId ?? null).data?.beerIds;
   const today = useToday();
-  const filtered = Object.keys(filter).length > 0;
+  const filtered = useKratjeSelector(selectIsFiltered);
 
   const refine = useCallback(
     (beers: ListedBeer[]) => {

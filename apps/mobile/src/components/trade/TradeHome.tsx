@@ -9,7 +9,7 @@ import { LinkRow } from "../LinkRow";
 import { RowPanel } from "../Panel";
 import { Screen } from "../Screen";
 import { ScrollBody } from "../ScrollBody";
-import { Unanswered } from "../Unanswered";
+import { hasFailed, Unanswered } from "../Unanswered";
 
 export function TradeHome(): ReactNode {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function TradeHome(): ReactNode {
 
   return (
     <Screen tab title={t("trade.title")}>
-      {!health.isSuccess && health.errorUpdateCount > 0 ? (
+      {hasFailed(health) ? (
         <Unanswered queries={[health]} />
       ) : (
         <ScrollBody>
