@@ -5,8 +5,7 @@ import { openFile, type PickedFile } from "@kratje/rules/import/open-file";
 import type { ImportProblem } from "@kratje/rules/import/problems";
 import { readTable } from "@kratje/rules/import/read-table";
 import { recounted } from "@kratje/rules/import/restore-plan";
-import { shownBeers } from "@kratje/rules/import/shown-beers";
-import { batchShows } from "@kratje/rules/visibility";
+import { batchShows, isLive, shownBeers } from "@kratje/rules/visibility";
 import type { Collection } from "@kratje/schemas";
 
 const BEER_FIELDS = ["name", "brewery", "style", "abv", "barcode", "list"] as const;
@@ -39,10 +38,7 @@ type PlainBeer = ReturnType<typeof plainBeer>;
 
 function beersOf(collection: Collection): PlainBeer[] {
   const batches = groupBy(collection.batches.filter(batchShows), (batch) => batch.beer_id);
-  const tastings = groupBy(
-    collection.tastings.filter(({ deleted }) => !deleted),
-    (tasting) => tasting.beer_id,
-  );
+  const tastings = groupBy(collection.tastings.filter(isLive), (tasting) => tasting.beer_id);
   return shownBeers(collection).map((beer) =>
     plainBeer(beer, batches.get(beer.id), tastings.get(beer.id)),
   );

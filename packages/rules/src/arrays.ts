@@ -19,3 +19,12 @@ export function inChunks<T>(items: readonly T[], size: number): T[][] {
     items.slice(index * size, (index + 1) * size),
   );
 }
+
+export function idsOf(records: readonly { id: string }[]): string[] {
+  return records.map(({ id }) => id);
+}
+
+/** An id that may be missing can be looked up too. */
+export function byId<T extends { id: string }>(records: readonly T[]): Map<string | null, T> {
+  return new Map(records.map((record) => [record.id, record]));
+}

@@ -100,3 +100,11 @@ export function barcodeSpellings(key: string): string[] {
 export function lookupKeys(key: string): string[] {
   return barcodeSpellings(key).filter((code) => code === key || checkDigitHolds(code));
 }
+
+/** Of what was found under a key's `lookupKeys`, that under the key itself goes first. */
+export function closestMatch<T extends { barcode: string }>(
+  key: string,
+  found: readonly T[],
+): T | undefined {
+  return found.find(({ barcode }) => barcode === key) ?? found[0];
+}

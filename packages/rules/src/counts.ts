@@ -39,6 +39,14 @@ export function replayCounts(entries: readonly LedgerEntry[]): Map<string, numbe
   return counts;
 }
 
+/** The batches, each with its count from a replay. */
+export function withCounts(
+  batches: readonly Omit<Batch, "count">[],
+  counts: ReadonlyMap<string, number>,
+): Batch[] {
+  return batches.map((batch) => ({ ...batch, count: counts.get(batch.id) ?? 0 }));
+}
+
 export function totalBottles(batches: readonly Pick<Batch, "count">[]): number {
   return batches.reduce((total, batch) => total + batch.count, 0);
 }

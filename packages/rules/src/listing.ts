@@ -4,7 +4,7 @@ import { compareBatches } from "./batch-order";
 import { totalBottles } from "./counts";
 import { searchText } from "./search";
 import { sortKey } from "./text";
-import { batchShows } from "./visibility";
+import { batchShows, isLive } from "./visibility";
 
 /** What the lists, the filters and the overview need of a beer. The app keeps one in memory for each. */
 export interface ListedBeer extends Label, Pick<Beer, "id" | "list" | "barcode" | "created_at"> {
@@ -37,10 +37,7 @@ export function toListedBeer(
     barcode,
     ...shown.flatMap(({ year, shelf }) => [year, shelf]),
   ];
-  const notes = [
-    beer.notes,
-    ...[...shown, ...tastings.filter(({ deleted }) => !deleted)].map(({ note }) => note),
-  ];
+  const notes = [beer.notes, ...[...shown, ...tastings.filter(isLive)].map(({ note }) => note)];
   return {
     id,
     list,

@@ -1,3 +1,5 @@
+import { compareText } from "./arrays";
+
 const NOT_ASCII = /[\u0080-\uffff]/;
 const APOSTROPHES = /[‘’‚‛′´ʻʼ]/g;
 
@@ -81,4 +83,8 @@ function sortableWord(word: string): string {
 /** Orders names alike under `<` and SQLite's BINARY, ignoring case, accents and punctuation. */
 export function sortKey(text: string): string {
   return foldedWords(text).map(sortableWord).join(" ");
+}
+
+export function compareNames(a: { name: string }, b: { name: string }): number {
+  return compareText(sortKey(a.name), sortKey(b.name));
 }

@@ -1,12 +1,7 @@
-import { lookupKeys, typedBarcodeKey } from "@kratje/rules/barcodes";
+import { closestMatch, lookupKeys, typedBarcodeKey } from "@kratje/rules/barcodes";
 import { CATALOG_MATCHES, termsOfQuery } from "@kratje/rules/catalog/search-terms";
 import { type CatalogEntry, type CatalogMatches, Refusal } from "@kratje/schemas";
 import type { Store } from "../store/store";
-
-/** Of the entries under a barcode's `lookupKeys`, the one under the key itself goes first. */
-export function closestEntry(key: string, found: CatalogEntry[]): CatalogEntry | undefined {
-  return found.find(({ barcode }) => barcode === key) ?? found[0];
-}
 
 export async function findEntry(
   { catalog }: Store,
@@ -14,7 +9,7 @@ export async function findEntry(
 ): Promise<CatalogEntry | undefined> {
   const typed = typedBarcodeKey(barcode);
   if ("problem" in typed) return undefined;
-  return closestEntry(typed.key, await catalog.find(lookupKeys(typed.key)));
+  return closestMatch(typed.key, await catalog.find(lookupKeys(typed.key)));
 }
 
 export async function lookUpEntry(store: Store, barcode: string): Promise<CatalogEntry> {

@@ -1,4 +1,4 @@
-import { lookupKeys } from "@kratje/rules/barcodes";
+import { closestMatch, lookupKeys } from "@kratje/rules/barcodes";
 import { CAP_AFTER_MS } from "@kratje/rules/caps";
 import { firstVersion, nextVersion, screenProduct } from "@kratje/rules/catalog/product";
 import { sameLabel } from "@kratje/rules/labels";
@@ -7,7 +7,6 @@ import { randomUUID } from "node:crypto";
 import type { Services } from "../services";
 import type { Queries } from "../store/store";
 import { allowance } from "./allowance";
-import { closestEntry } from "./catalog.controller";
 import { lockUser } from "./lock-user";
 import { CatalogConflict, InvalidField } from "./refusals";
 
@@ -41,7 +40,7 @@ export async function submitEntry(
   const result = await services.store.transaction(async (queries) => {
     const { catalog, versions } = queries;
     await lockUser(queries, userId);
-    const current = closestEntry(product.barcode, await catalog.lock(lookupKeys(product.barcode)));
+    const current = closestMatch(product.barcode, await catalog.lock(lookupKeys(product.barcode)));
     if (current && sameLabel(current, product)) return current;
     if (current && current.version !== submission.base_version) throw new CatalogConflict(current);
 

@@ -1,4 +1,5 @@
-import { applyEntry, targetOf } from "@kratje/rules/counts";
+import { idsOf } from "@kratje/rules/arrays";
+import { applyEntry, targetOf, withCounts } from "@kratje/rules/counts";
 import type { Stored } from "@kratje/rules/stored-records";
 import { type Batch, LIMITS } from "@kratje/schemas";
 import type { Queries } from "../store/store";
@@ -51,17 +52,19 @@ export async function replayLedger(
   return replay;
 }
 
-export async function withCounts(
+export async function countedBatches(
   queries: Queries,
   userId: string,
   stored: readonly Stored["batches"][],
 ): Promise<Batch[]> {
-  const batches = stored.map((batch) => ({ ...batch, count: 0 }));
+  const wanted = new Set(idsOf(stored));
+  const counts = new Map<string, number>();
   const beerIds = stored.map((batch) => batch.beer_id);
   for (const portion of await inPortions(queries, userId, beerIds)) {
     const batchIds = await queries.holdings.batchIds(userId, portion);
-    const { counts } = await replayLedger(queries, userId, batchIds);
-    for (const batch of batches) batch.count = counts.get(batch.id) ?? batch.count;
+    for (const [id, count] of (await replayLedger(queries, userId, batchIds)).counts) {
+      if (wanted.has(id)) counts.set(id, count);
+    }
   }
-  return batches;
+  return withCounts(stored, counts);
 }

@@ -1,3 +1,4 @@
+import { idsOf } from "@kratje/rules/arrays";
 import { beerIdentity } from "@kratje/rules/beer-identity";
 import type { Holding } from "@kratje/rules/holding";
 import { type CoveredPick, coverPicks, givenAway, pickOf } from "@kratje/rules/trades/giving";
@@ -35,7 +36,7 @@ async function namesakesOf(
   const identities = new Set(items.map(beerIdentity));
   const namesakes = new Map<string, Holding>();
   await queries.holdings.scanBeerNames(userId, async (beers) => {
-    const beerIds = beers.filter((beer) => identities.has(beerIdentity(beer))).map(({ id }) => id);
+    const beerIds = idsOf(beers.filter((beer) => identities.has(beerIdentity(beer))));
     for await (const holding of holdingsOf(queries, userId, beerIds)) {
       const kind = `${holding.beer.list} ${beerIdentity(holding.beer)}`;
       if (!namesakes.has(kind)) namesakes.set(kind, { ...holding, batches: [] });

@@ -1,4 +1,5 @@
-import { groupBy, inChunks } from "@kratje/rules/arrays";
+import { groupBy, idsOf, inChunks } from "@kratje/rules/arrays";
+import { withCounts } from "@kratje/rules/counts";
 import type { Holding } from "@kratje/rules/holding";
 import { beerShows } from "@kratje/rules/visibility";
 import type { Queries } from "../store/store";
@@ -14,7 +15,7 @@ async function readPortion(
 ): Promise<Holding[]> {
   const beers = await queries.records.find(userId, "beers", beerIds);
   const stored = await queries.holdings.batchesWithoutNotes(userId, beerIds);
-  const batchIds = stored.map(({ id }) => id);
+  const batchIds = idsOf(stored);
   const batchesByBeer = groupBy(stored, (batch) => batch.beer_id);
   const { counts, lastStamps } = await replayLedger(queries, userId, batchIds);
 
@@ -23,7 +24,7 @@ async function readPortion(
     const stamps = batches.flatMap(({ id }) => lastStamps.get(id) ?? []);
     return {
       beer,
-      batches: batches.map((batch) => ({ ...batch, count: counts.get(batch.id) ?? 0 })),
+      batches: withCounts(batches, counts),
       lastEntryAt: stamps.sort().at(-1) ?? null,
     };
   }).filter(({ beer, batches }) => beerShows(beer, batches));

@@ -1,5 +1,6 @@
 import { readShareCode } from "@kratje/rules/share-codes";
 import { byListAndName, sharedBeer } from "@kratje/rules/shared-view";
+import { isLive } from "@kratje/rules/visibility";
 import {
   type Group,
   LIMITS,
@@ -53,7 +54,7 @@ async function beersIn(queries: Queries, ownerId: string, group: Group): Promise
   const beers: SharedBeer[] = [];
   let bytes = 0;
   await queries.holdings.scanMembers(ownerId, group.id, async (members) => {
-    const beerIds = members.filter(({ deleted }) => !deleted).map(({ beer_id }) => beer_id);
+    const beerIds = members.filter(isLive).map(({ beer_id }) => beer_id);
     for await (const holding of holdingsOf(queries, ownerId, beerIds)) {
       const beer = sharedBeer(holding, group.show_amounts);
       bytes += Buffer.byteLength(JSON.stringify(beer));

@@ -11,7 +11,7 @@ import {
 import type { Clock, Services } from "../services";
 import type { Store } from "../store/store";
 import { mergeIntoCollection } from "./collection.controller";
-import { withCounts } from "./counting";
+import { countedBatches } from "./counting";
 
 const timeOn = (clock: Clock): string => new Date(clock.now()).toISOString();
 
@@ -32,7 +32,7 @@ export function pull(
     const { batches, ...others } = byTable(page);
     return {
       changes: batches
-        ? { ...others, batches: await withCounts(queries, userId, batches) }
+        ? { ...others, batches: await countedBatches(queries, userId, batches) }
         : others,
       cursor: writeCursor({ epoch, revision }),
       more: revision < user.revision,

@@ -1,5 +1,6 @@
 import type { ListingChange } from "@kratje/client/cellar/settle";
 import type { ListTotal } from "@kratje/client/queries/listing";
+import { idsOf } from "@kratje/rules/arrays";
 import { totalBottles } from "@kratje/rules/counts";
 import { compareListed, type ListedBeer } from "@kratje/rules/listing";
 import type { ListName, Place } from "@kratje/schemas";
@@ -30,7 +31,7 @@ const initialState: ListingState = { beers: [], openingTotals: [] };
 const sealed = (beers: ListedBeer[]): ListedBeer[] => freeze(beers);
 
 function merged(beers: ListedBeer[], { listed, unlisted }: ListingChange): ListedBeer[] {
-  const replaced = new Set([...unlisted, ...listed.map((beer) => beer.id)]);
+  const replaced = new Set([...unlisted, ...idsOf(listed)]);
   const arriving = [...listed].sort((a, b) => compareListed(b, a));
   const result: ListedBeer[] = [];
   let next = arriving.pop();

@@ -1,5 +1,5 @@
 import { inChunks } from "@kratje/rules/arrays";
-import { replayCounts } from "@kratje/rules/counts";
+import { replayCounts, withCounts } from "@kratje/rules/counts";
 import type { ListedBeer } from "@kratje/rules/listing";
 import type { Batch } from "@kratje/schemas";
 import { anyOf, readRows, upsertRows } from "../database/bulk";
@@ -20,8 +20,7 @@ const BEERS_AT_A_TIME = 1000;
 
 async function recount(db: DeviceDatabase, beerIds: string[]): Promise<Batch[]> {
   const cached = await readBatchesOf(db, beerIds);
-  const counts = replayCounts(await readLedgerOf(db, cached));
-  const batches = cached.map((batch) => ({ ...batch, count: counts.get(batch.id) ?? 0 }));
+  const batches = withCounts(cached, replayCounts(await readLedgerOf(db, cached)));
   const changed = batches.filter((batch, index) => batch.count !== cached[index]?.count);
   if (changed.length > 0) {
     const byId = JSON.stringify(Object.fromEntries(changed.map(({ id, count }) => [id, count])));

@@ -1,4 +1,4 @@
-import { groupBy } from "@kratje/rules/arrays";
+import { groupBy, idsOf } from "@kratje/rules/arrays";
 import { batchShows } from "@kratje/rules/visibility";
 import { type Beer, LIMITS, type ListName, Refusal } from "@kratje/schemas";
 import type { Edit } from "../cellar/edit";
@@ -57,10 +57,7 @@ export async function moveBeers(edit: Edit, ids: readonly string[], list: ListNa
 
 export async function deleteBeers(edit: Edit, ids: readonly string[]): Promise<Undo> {
   const batches = (await readBatchesOf(edit.db, ids)).filter(batchShows);
-  const restoreBatches = await deleteBatches(
-    edit,
-    batches.map((batch) => batch.id),
-  );
+  const restoreBatches = await deleteBatches(edit, idsOf(batches));
   await edit.revise("beers", await readById(edit.db, "beers", ids), { deleted: true });
 
   return async (later) => {

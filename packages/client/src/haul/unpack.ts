@@ -1,3 +1,4 @@
+import { idsOf } from "@kratje/rules/arrays";
 import { beerIdentity } from "@kratje/rules/beer-identity";
 import { labelOf } from "@kratje/rules/labels";
 import { sortKey } from "@kratje/rules/text";
@@ -27,11 +28,7 @@ async function findNamesake({ db }: Edit, label: Label): Promise<Beer | undefine
     .where("list", "in", LISTS)
     .where("sort_key", "=", sortKey(label.name))
     .execute();
-  const beers = await readById(
-    db,
-    "beers",
-    listed.map(({ id }) => id),
-  );
+  const beers = await readById(db, "beers", idsOf(listed));
   return beers.find((beer) => beerIdentity(beer) === beerIdentity(label));
 }
 

@@ -1,3 +1,4 @@
+import { idsOf } from "@kratje/rules/arrays";
 import type { Draft, DraftBeer } from "@kratje/rules/import/drafts";
 import type { PlannedGroup } from "@kratje/rules/import/group-plan";
 import {
@@ -16,8 +17,6 @@ import { logAdjustments } from "../edits/ledger";
 import type { Undo } from "../edits/undo";
 import { readById, readCollection } from "../queries/records";
 import { inSteps, type OnProgress } from "./progress";
-
-const idsOf = (records: readonly { id: string }[]): string[] => records.map(({ id }) => id);
 
 /**
  * Gives out new ids in order. In random order each step would touch every page of every index,

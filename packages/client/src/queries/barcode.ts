@@ -1,4 +1,4 @@
-import { lookupKeys } from "@kratje/rules/barcodes";
+import { closestMatch, lookupKeys } from "@kratje/rules/barcodes";
 import { type Beer, type CatalogEntry, LISTS } from "@kratje/schemas";
 import type { DeviceDatabase } from "../database/tables";
 
@@ -17,7 +17,7 @@ export async function readCachedEntry(
     .selectAll()
     .where("barcode", "in", lookupKeys(key))
     .execute();
-  return entries.find((entry) => entry.barcode === key) ?? entries[0] ?? null;
+  return closestMatch(key, entries) ?? null;
 }
 
 /** All that this device knows of a barcode, under either reading of an eight-digit code. */

@@ -1,6 +1,6 @@
 import { compareText } from "@kratje/rules/arrays";
 import { compareBatches } from "@kratje/rules/batch-order";
-import { batchShows, beerShows } from "@kratje/rules/visibility";
+import { batchShows, beerShows, isLive } from "@kratje/rules/visibility";
 import type { Batch, Beer, Group, Tasting } from "@kratje/schemas";
 import type { DeviceDatabase } from "../database/tables";
 import { readGroupsOf } from "./groups";
@@ -22,7 +22,7 @@ export async function readBeer(db: DeviceDatabase, id: string): Promise<BeerInFu
   const tastings = await readWhere(db, "tastings", "beer_id", [id]);
   return {
     beer,
-    tastings: tastings.filter(({ deleted }) => !deleted).sort((a, b) => compareText(b.at, a.at)),
+    tastings: tastings.filter(isLive).sort((a, b) => compareText(b.at, a.at)),
     batches: batches.filter(batchShows).sort(compareBatches),
     groups: await readGroupsOf(db, id),
   };

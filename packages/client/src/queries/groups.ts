@@ -1,5 +1,4 @@
-import { compareText } from "@kratje/rules/arrays";
-import { sortKey } from "@kratje/rules/text";
+import { compareNames } from "@kratje/rules/text";
 import type { Group } from "@kratje/schemas";
 import { readRows } from "../database/bulk";
 import type { DeviceDatabase } from "../database/tables";
@@ -10,8 +9,6 @@ export interface GroupInFull {
   group: Group;
   beerIds: string[];
 }
-
-const byName = (a: Group, b: Group): number => compareText(sortKey(a.name), sortKey(b.name));
 
 const liveGroups = (db: DeviceDatabase) =>
   db.selectFrom("groups").selectAll("groups").where("groups.deleted", "=", false);
@@ -30,7 +27,7 @@ export async function readGroups(db: DeviceDatabase): Promise<CountedGroup[]> {
     .execute();
   const sizeOf = new Map(sizes.map((size) => [size.group_id, size.beers]));
   const groups = await liveGroups(db).execute();
-  return groups.sort(byName).map((group) => ({ ...group, beers: sizeOf.get(group.id) ?? 0 }));
+  return groups.sort(compareNames).map((group) => ({ ...group, beers: sizeOf.get(group.id) ?? 0 }));
 }
 
 export async function readGroup(db: DeviceDatabase, id: string): Promise<GroupInFull | null> {
@@ -56,5 +53,5 @@ export async function readGroupsOf(db: DeviceDatabase, beerId: string): Promise<
       ),
     )
     .execute();
-  return groups.sort(byName);
+  return groups.sort(compareNames);
 }

@@ -1,10 +1,11 @@
+import { byId } from "@kratje/rules/arrays";
 import { compareEntries, targetOf } from "@kratje/rules/counts";
 import type { Batch, Beer, LedgerEntry } from "@kratje/schemas";
 import { readRows } from "../database/bulk";
 import { sql } from "../database/kysely.cjs";
 import type { DeviceDatabase } from "../database/tables";
 import { fieldsOf, readById } from "./records";
-import { byId, withBottles } from "./with-bottles";
+import { withBottles } from "./with-bottles";
 
 /** From one stamp up to, but not including, another. */
 export interface Period {

@@ -1,4 +1,4 @@
-import { groupBy } from "@kratje/rules/arrays";
+import { groupBy, idsOf } from "@kratje/rules/arrays";
 import { compareListed, type ListedBeer, toListedBeer } from "@kratje/rules/listing";
 import { beerShows } from "@kratje/rules/visibility";
 import type { Batch, ListName } from "@kratje/schemas";
@@ -41,7 +41,7 @@ export async function readListing(
       eb(eb.refTuple("sort_key", "id"), ">", eb.tuple(after.sort_key, after.id)),
     );
 
-  const ids = (await readRows(db, ["id"], query)).map(({ id }) => id);
+  const ids = idsOf(await readRows(db, ["id"], query));
   return (await listBeers(db, ids, await readBatchesOf(db, ids))).sort(compareListed);
 }
 

@@ -1,3 +1,4 @@
+import { idsOf } from "@kratje/rules/arrays";
 import {
   type Batch,
   type Collection,
@@ -56,7 +57,7 @@ export async function readLedgerOf(
   db: DeviceDatabase,
   batches: readonly Batch[],
 ): Promise<LedgerEntry[]> {
-  const ids = batches.map((batch) => batch.id);
+  const ids = idsOf(batches);
   return [
     ...(await readWhere(db, "consumptions", "batch_id", ids)),
     ...(await readWhere(db, "adjustments", "batch_id", ids)),

@@ -1,9 +1,7 @@
+import { byId } from "@kratje/rules/arrays";
 import type { Batch, Beer } from "@kratje/schemas";
 import type { DeviceDatabase } from "../database/tables";
 import { readById } from "./records";
-
-export const byId = <T extends { id: string }>(records: T[]): Map<string | null, T> =>
-  new Map(records.map((record) => [record.id, record]));
 
 /** Each item with its batch and beer. One whose parents have not arrived yet is left out. */
 export async function withBottles<T extends { batch_id: string }>(

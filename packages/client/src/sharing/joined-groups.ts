@@ -1,5 +1,4 @@
-import { compareText } from "@kratje/rules/arrays";
-import { sortKey } from "@kratje/rules/text";
+import { compareNames } from "@kratje/rules/text";
 import type { JoinedGroup } from "../cellar/device-state";
 import type { Edit } from "../cellar/edit";
 
@@ -8,10 +7,8 @@ const othersThan = (edit: Edit, key: string): JoinedGroup[] =>
 
 /** Only the name and the key are kept: the beers are fetched each time, so a revocation holds. */
 export function rememberJoined(edit: Edit, group: JoinedGroup): Promise<void> {
-  const joinedGroups = [...othersThan(edit, group.key), group];
-  return edit.remember({
-    joinedGroups: joinedGroups.sort((a, b) => compareText(sortKey(a.name), sortKey(b.name))),
-  });
+  const joinedGroups = [...othersThan(edit, group.key), group].sort(compareNames);
+  return edit.remember({ joinedGroups });
 }
 
 export function forgetJoined(edit: Edit, key: string): Promise<void> {

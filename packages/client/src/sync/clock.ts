@@ -1,3 +1,4 @@
+import { idsOf } from "@kratje/rules/arrays";
 import { compareEntries } from "@kratje/rules/counts";
 import { type LedgerEntry, TABLES } from "@kratje/schemas";
 import type { Edit } from "../cellar/edit";
@@ -43,7 +44,7 @@ export async function redateQueued(edit: Edit, limit: string): Promise<void> {
     "batches",
     entries.map((entry) => entry.batch_id),
   );
-  const stampFor = await ledgerStamper(edit, batches, new Set(entries.map((entry) => entry.id)));
+  const stampFor = await ledgerStamper(edit, batches, new Set(idsOf(entries)));
   entries.sort(compareEntries);
   await saveEntries(
     edit,

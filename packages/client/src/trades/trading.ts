@@ -1,3 +1,4 @@
+import { idsOf } from "@kratje/rules/arrays";
 import { touches } from "@kratje/rules/counts";
 import { type Beer, isRefusal, Refusal, type Trade, type TradePick } from "@kratje/schemas";
 import type { Online } from "../account/online";
@@ -13,7 +14,7 @@ async function hasUnsyncedRecords(db: DeviceDatabase, batchIds: string[]): Promi
   const entries = (await readLedgerOf(db, await readBatchesOf(db, beerIds))).filter((entry) =>
     batchIds.some((id) => touches(entry, id)),
   );
-  const keys = anyOf([...beerIds, ...batchIds, ...entries.map((entry) => entry.id)]);
+  const keys = anyOf([...beerIds, ...batchIds, ...idsOf(entries)]);
   return (
     (await db.selectFrom("outbox").select("seq").where("record_key", "in", keys).execute()).length >
     0

@@ -1,10 +1,8 @@
 import type { Batch, Beer, Collection } from "@kratje/schemas";
-import { compareText, groupBy } from "../arrays";
+import { byId, compareText, groupBy } from "../arrays";
 import { sortKey } from "../text";
-import { batchShows, beerShows } from "../visibility";
+import { batchShows, isLive, shownBeers } from "../visibility";
 import type { CsvRow } from "./csv-columns";
-
-const isLive = (record: { deleted: boolean }): boolean => !record.deleted;
 
 /** Ties go by id, so that every device writes the same file. */
 function sortBy<T extends { id: string }>(
@@ -49,8 +47,8 @@ function beerRows(beer: Beer, batches: readonly Batch[]): CsvRow[] {
 
 /** History outlives the batch or beer that it is about, so it names deleted ones too. */
 function historyRows(collection: Collection): CsvRow[] {
-  const beers = new Map(collection.beers.map((beer) => [beer.id, beer]));
-  const batches = new Map(collection.batches.map((batch) => [batch.id, batch]));
+  const beers = byId(collection.beers);
+  const batches = byId(collection.batches);
   const consumptions = sortBy(collection.consumptions.filter(isLive), ({ at }) => at);
   const tastings = sortBy(collection.tastings.filter(isLive), ({ at }) => at);
 
@@ -75,9 +73,9 @@ function historyRows(collection: Collection): CsvRow[] {
   return [...consumptionRows, ...tastingRows];
 }
 
-function groupRows(collection: Collection, shownBeers: readonly Beer[]): CsvRow[] {
+function groupRows(collection: Collection, beers: readonly Beer[]): CsvRow[] {
   const membersByBeer = groupBy(collection.group_members.filter(isLive), ({ beer_id }) => beer_id);
-  const members = shownBeers.flatMap((beer) =>
+  const members = beers.flatMap((beer) =>
     (membersByBeer.get(beer.id) ?? []).map(({ group_id }) => ({ group_id, beer })),
   );
   const membersByGroup = groupBy(members, ({ group_id }) => group_id);
@@ -94,14 +92,10 @@ function groupRows(collection: Collection, shownBeers: readonly Beer[]): CsvRow[
 /** Beers and their batches by name, then the history by time, then the groups by name. */
 export function csvRows(collection: Collection): CsvRow[] {
   const batchesByBeer = groupBy(collection.batches, ({ beer_id }) => beer_id);
-  const batchesOf = (beer: Beer): Batch[] => batchesByBeer.get(beer.id) ?? [];
-  const shownBeers = sortBy(
-    collection.beers.filter((beer) => beerShows(beer, batchesOf(beer))),
-    ({ name }) => sortKey(name),
-  );
+  const beers = sortBy(shownBeers(collection), ({ name }) => sortKey(name));
   return [
-    ...shownBeers.flatMap((beer) => beerRows(beer, batchesOf(beer))),
+    ...beers.flatMap((beer) => beerRows(beer, batchesByBeer.get(beer.id) ?? [])),
     ...historyRows(collection),
-    ...groupRows(collection, shownBeers),
+    ...groupRows(collection, beers),
   ];
 }

@@ -1,6 +1,7 @@
 import type { Collection } from "@kratje/schemas";
 import { groupBy } from "../arrays";
 import { foldText } from "../text";
+import { isLive } from "../visibility";
 import type { DraftBeer, DraftGroup } from "./drafts";
 
 export interface PlannedGroup {
@@ -23,13 +24,10 @@ export function planGroups(
   collection: Collection,
   { heldIds, identities }: HeldBeers,
 ): PlannedGroup[] {
-  const groups = collection.groups.filter((group) => !group.deleted);
+  const groups = collection.groups.filter(isLive);
   const byId = groupBy(groups, (group) => group.id);
   const byName = groupBy(groups, (group) => foldText(group.name));
-  const membersOf = groupBy(
-    collection.group_members.filter((member) => !member.deleted),
-    (member) => member.group_id,
-  );
+  const membersOf = groupBy(collection.group_members.filter(isLive), (member) => member.group_id);
 
   return drafts.flatMap(({ name, formerId = "", members }) => {
     const same = byId.get(formerId) ?? byName.get(foldText(name)) ?? [];

@@ -1,12 +1,12 @@
 import type { Batch, Beer, Collection, ListName } from "@kratje/schemas";
 import { groupBy } from "../arrays";
 import { beerIdentity } from "../beer-identity";
-import { batchShows } from "../visibility";
+import { batchShows, isLive, shownBeers } from "../visibility";
+import { checkRoom } from "./check-room";
 import type { Draft, DraftBatch, DraftBeer, DraftTasting } from "./drafts";
 import { type PlannedGroup, planGroups } from "./group-plan";
 import { BATCH_LIKENESSES, takeMatches, TASTING_LIKENESSES } from "./likeness";
 import { forEachPaced } from "./pace";
-import { checkRoom, shownBeers } from "./shown-beers";
 
 export interface PlannedBeer {
   draft: DraftBeer;
@@ -25,8 +25,6 @@ export interface ImportPlan {
   repeats: PlannedBeer[];
   groups: PlannedGroup[];
 }
-
-const isLive = ({ deleted }: { deleted: boolean }): boolean => !deleted;
 
 /** A batch that was drunk and then cleared away must not come back full. */
 function batchesHad({ batches, consumptions }: Collection): Batch[] {

@@ -6,13 +6,14 @@ import {
   type TableName,
   TABLES,
 } from "@kratje/schemas";
-import { replayCounts, totalBottles } from "../counts";
+import { idsOf } from "../arrays";
+import { replayCounts, totalBottles, withCounts } from "../counts";
 import { MINUTE_MS } from "../durations";
 import { mergeRecord } from "../merge";
 import { recordKey } from "../record-key";
-import { batchShows } from "../visibility";
+import { batchShows, isLive, shownBeers } from "../visibility";
+import { checkRoom } from "./check-room";
 import { forEachPaced, giveWay } from "./pace";
-import { checkRoom, shownBeers } from "./shown-beers";
 
 type AnyRecord = Records[TableName];
 
@@ -33,15 +34,10 @@ export interface RestorePlan {
 /** A count is only a cache, so the file's is never believed. */
 export function recounted(collection: Collection): Collection {
   const counts = replayCounts([...collection.consumptions, ...collection.adjustments]);
-  const batches = collection.batches.map((batch) => ({
-    ...batch,
-    count: counts.get(batch.id) ?? 0,
-  }));
-  return { ...collection, batches };
+  return { ...collection, batches: withCounts(collection.batches, counts) };
 }
 
-const shownIds = (collection: Collection): Set<string> =>
-  new Set(shownBeers(collection).map((beer) => beer.id));
+const shownIds = (collection: Collection): Set<string> => new Set(idsOf(shownBeers(collection)));
 
 async function merge(
   file: Collection,
@@ -82,12 +78,12 @@ function removalsOf(beers: readonly Beer[], file: Collection, merged: Collection
 }
 
 function contentsOf(file: Collection, beerIds: ReadonlySet<string>): RestorePlan["contents"] {
-  const stock = new Set(file.beers.filter(({ list }) => list === "stock").map(({ id }) => id));
+  const stock = new Set(idsOf(file.beers.filter(({ list }) => list === "stock")));
   return {
     beers: beerIds.size,
     bottles: totalBottles(file.batches.filter((batch) => stock.has(batch.beer_id))),
-    tastings: file.tastings.filter(({ deleted }) => !deleted).length,
-    groups: file.groups.filter(({ deleted }) => !deleted).length,
+    tastings: file.tastings.filter(isLive).length,
+    groups: file.groups.filter(isLive).length,
   };
 }
 
