@@ -171,3 +171,21 @@ describe("a haul", () => {
     });
   });
 });
+
+describe("Undo of a move, after a delete", () => {
+  it("leaves the beer deleted, and on its former list for when it comes back", async () => {
+    const moveBack = await cellar.write((edit) => moveBeers(edit, [beerId], "done"));
+    const bringBack = await cellar.write((edit) => deleteBeers(edit, [beerId]));
+    await cellar.write(moveBack);
+    expect(await shown()).toBeNull();
+    await cellar.write(bringBack);
+    expect((await shown()).beer.list).toBe("stock");
+  });
+
+  it("leaves the batch deleted", async () => {
+    const moveBack = await chill(6);
+    await cellar.write((edit) => deleteBatches(edit, [batchId]));
+    await cellar.write(moveBack);
+    expect(await spread()).toEqual([]);
+  });
+});

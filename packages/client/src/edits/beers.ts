@@ -46,11 +46,9 @@ export async function moveBeers(edit: Edit, ids: readonly string[], list: ListNa
   await edit.revise("beers", beers, { list, deleted: false });
   return async (later) => {
     for (const [former, moved] of groupBy(beers, (beer) => beer.list)) {
-      await moveBeers(
-        later,
-        moved.map(({ id }) => id),
-        former,
-      );
+      await later.revise("beers", await readById(later.db, "beers", idsOf(moved)), {
+        list: former,
+      });
     }
   };
 }

@@ -1,7 +1,7 @@
 import { sameBottles, sameSpot, type Spot } from "@kratje/rules/same-bottles";
 import { type Batch, LIMITS, Refusal } from "@kratje/schemas";
 import type { Edit } from "../cellar/edit";
-import { readBatchesOf, readOrRefuse } from "../queries/records";
+import { readBatchesOf, readById, readOrRefuse } from "../queries/records";
 import { type BatchDetails, editBatch, newBatch } from "./batches";
 import { logAdjustments } from "./ledger";
 import type { Undo } from "./undo";
@@ -31,7 +31,9 @@ export async function moveBottles(
   if (sameSpot(batch, to)) throw new Refusal("same_spot");
   if (quantity === batch.count) {
     await editBatch(edit, batchId, to);
-    return (later) => editBatch(later, batchId, { place: batch.place, shelf: batch.shelf });
+    const from = { place: batch.place, shelf: batch.shelf };
+    return async (later) =>
+      later.revise("batches", await readById(later.db, "batches", [batchId]), from);
   }
 
   const moved = { ...batch, ...to, count: quantity };

@@ -8,10 +8,10 @@ import {
   tally,
 } from "@kratje/rules/import/import-plan";
 import { forEachPaced } from "@kratje/rules/import/pace";
-import { type Batch, type Beer, LISTS, type Tasting } from "@kratje/schemas";
+import type { Batch, Beer, Tasting } from "@kratje/schemas";
 import type { Edit } from "../cellar/edit";
 import { deleteBatches } from "../edits/batches";
-import { deleteBeers } from "../edits/beers";
+import { deleteBeers, moveBeers } from "../edits/beers";
 import { addGroup, addToGroup, deleteGroup, removeFromGroup } from "../edits/groups";
 import { logAdjustments } from "../edits/ledger";
 import type { Undo } from "../edits/undo";
@@ -28,16 +28,6 @@ async function orderedIds(edit: Edit, additions: readonly PlannedBeer[]): Promis
   await forEachPaced(Array(beers + batches + tastings), () => ids.push(edit.newId()));
   ids.sort().reverse();
   return () => ids.pop() ?? edit.newId();
-}
-
-async function moveToStock(edit: Edit, beers: readonly Beer[]): Promise<Undo> {
-  await edit.revise("beers", beers, { list: "stock" });
-  return async (later) => {
-    for (const list of LISTS) {
-      const ids = idsOf(beers.filter((beer) => beer.list === list));
-      await later.revise("beers", await readById(later.db, "beers", ids), { list });
-    }
-  };
 }
 
 async function addBeers(
@@ -72,7 +62,7 @@ async function addBeers(
     batches.map((batch) => ({ batch, kind: "set", quantity: batch.count, reason: "added" })),
   );
   await edit.save("tastings", tastings);
-  const moveBack = await moveToStock(edit, restocked);
+  const moveBack = await moveBeers(edit, idsOf(restocked), "stock");
 
   const added = { beers: idsOf(beers), batches: idsOf(batches), tastings: idsOf(tastings) };
   return async (later) => {
