@@ -1,6 +1,6 @@
 import { openAsBlob } from "node:fs";
 import { stat } from "node:fs/promises";
-import { resolve } from "node:path";
+import { pathAsTyped } from "@kratje/backend/path-as-typed";
 import { problemText, refusalText } from "@kratje/mobile/src/components/import/wording";
 import { translatorFor } from "@kratje/mobile/src/locales";
 import { FileRefusal } from "@kratje/rules/import/problems";
@@ -15,8 +15,7 @@ function stop(message: string, code = 1): never {
 const [name, ...extra] = process.argv.slice(2);
 if (!name || extra.length > 0) stop("Usage: npm run import:preview -- FILE", 2);
 
-// npm runs a script in the project's root, wherever it was typed.
-const path = resolve(process.env.INIT_CWD ?? "", name);
+const path = pathAsTyped(name);
 if (!(await stat(path).catch(() => null))?.isFile()) stop(`There is no file ${name}.`);
 
 const { t } = translatorFor("en");

@@ -39,8 +39,8 @@ export async function startDevBackend({
     mailer: smtpMailer(inbox.smtpUrl, "Kratje <code@kratje.test>"),
     clock: { now: Date.now },
     logger: faultsOnly,
-    // Trying things out takes more sign-ins than real use does.
     inTurn: takingTurns(),
+    // Trying things out takes more sign-ins than real use does.
     rateLimits: { ...RATE_LIMITS, mailsPerAddress: RATE_LIMITS.mailsPerNetwork },
     authSecret: "a secret that only development uses",
     publicUrl,

@@ -1,9 +1,10 @@
 import { dayOf } from "@kratje/rules/days";
 import { DAY_MS } from "@kratje/rules/durations";
 import { UNSHARED } from "@kratje/rules/merge";
-import { type Collection, emptyCollection } from "@kratje/schemas";
+import { type Collection, USUAL_SIZE_ML } from "@kratje/schemas";
 import { randomUUID } from "node:crypto";
 import type { BatchPlan, BeerPlan } from "./cellar-plan";
+import { emptyCollection } from "./empty-collection";
 
 /** The records that a collector who followed the plans would have at `now`. */
 export function buildCellar(plans: readonly BeerPlan[], now: number): Collection {
@@ -20,7 +21,7 @@ export function buildCellar(plans: readonly BeerPlan[], now: number): Collection
     cellar.batches.push({
       ...batch,
       beer_id,
-      size_ml: plan.ml ?? 330,
+      size_ml: plan.ml ?? USUAL_SIZE_ML,
       year: plan.age === undefined ? null : new Date(now).getFullYear() - plan.age,
       price_cents: plan.euros === undefined ? null : Math.round(plan.euros * 100),
       currency: plan.euros === undefined ? null : "EUR",

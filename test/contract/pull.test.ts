@@ -1,4 +1,4 @@
-import { recoverFromRestore } from "@kratje/backend/controllers/upkeep.controller";
+import { recoverFromRestore } from "@kratje/backend/controllers/restore.controller";
 import { inChunks } from "@kratje/rules/arrays";
 import { PULL_PAGE } from "@kratje/rules/cursor";
 import { UNSHARED } from "@kratje/rules/merge";

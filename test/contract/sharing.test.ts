@@ -1,4 +1,4 @@
-import { recoverFromRestore } from "@kratje/backend/controllers/upkeep.controller";
+import { recoverFromRestore } from "@kratje/backend/controllers/restore.controller";
 import { UNSHARED } from "@kratje/rules/merge";
 import { beforeEach, describe, expect, test } from "vitest";
 import { call } from "../support/calls";

@@ -1,4 +1,5 @@
-import { recoverFromRestore, removeExpired } from "@kratje/backend/controllers/upkeep.controller";
+import { recoverFromRestore } from "@kratje/backend/controllers/restore.controller";
+import { removeExpired } from "@kratje/backend/controllers/upkeep.controller";
 import { MINUTE_MS } from "@kratje/rules/durations";
 import { spellShareCode } from "@kratje/rules/share-codes";
 import { TRADE_KEPT_MS, TRADE_LIFE_MS } from "@kratje/rules/trades/lifecycle";

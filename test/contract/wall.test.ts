@@ -1,5 +1,5 @@
 import { awardAllCaps } from "@kratje/backend/controllers/caps.controller";
-import { recoverFromRestore } from "@kratje/backend/controllers/upkeep.controller";
+import { recoverFromRestore } from "@kratje/backend/controllers/restore.controller";
 import { CAP_AFTER_MS } from "@kratje/rules/caps";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { aProduct } from "../support/products";

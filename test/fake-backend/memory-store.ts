@@ -1,4 +1,5 @@
 import type { Queries, Store } from "@kratje/backend/store/store";
+import { takingTurns } from "@kratje/backend/turns";
 import { memoryCodes, memoryCounters, memorySessions, memoryUsers } from "./memory-accounts";
 import { memoryContributions, memoryProfiles } from "./memory-caps";
 import { memoryCatalog, memoryVersions } from "./memory-catalog";
@@ -31,14 +32,8 @@ function withEachKey<T extends object>(shape: T, make: (key: keyof T) => unknown
 /** Runs one query or transaction at a time, which is why it needs no locks. */
 export function memoryStore(): Store {
   let tables = memoryTables();
-  let queue: Promise<unknown> = Promise.resolve();
-
-  function inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const result = queue.then(work);
-    queue = result.catch(() => undefined);
-    return result;
-  }
-
+  const turns = takingTurns();
+  const inTurn = <T>(work: () => Promise<T>): Promise<T> => turns("tables", work);
   const alone: Store["snapshot"] = (work) => inTurn(() => work(queriesOn(tables)));
   const shape = queriesOn(tables);
   const singleQueries = withEachKey(shape, (subject) =>

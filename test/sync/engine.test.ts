@@ -1,4 +1,4 @@
-import { recoverFromRestore } from "@kratje/backend/controllers/upkeep.controller";
+import { recoverFromRestore } from "@kratje/backend/controllers/restore.controller";
 import { requestCode } from "@kratje/client/api/account-calls";
 import { serverAt } from "@kratje/client/api/server";
 import { editBatch } from "@kratje/client/edits/batches";

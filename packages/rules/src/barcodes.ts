@@ -9,12 +9,16 @@ export type BarcodeProblem = "digits" | "length" | "check_digit";
 
 const DIGITS = /^\d*$/;
 
-function checkDigitHolds(code: string): boolean {
+export function checkDigitFor(digits: string): string {
   let sum = 0;
-  for (let index = 0; index < code.length; index++) {
-    sum += Number(code[index]) * ((code.length - index) % 2 === 0 ? 3 : 1);
+  for (let index = 0; index < digits.length; index++) {
+    sum += Number(digits[index]) * ((digits.length - index) % 2 === 1 ? 3 : 1);
   }
-  return sum % 10 === 0;
+  return String((10 - (sum % 10)) % 10);
+}
+
+function checkDigitHolds(code: string): boolean {
+  return code.endsWith(checkDigitFor(code.slice(0, -1)));
 }
 
 function ean8Key(code: string): string | null {

@@ -146,18 +146,6 @@ export const TABLES = Object.keys(RECORD_SCHEMAS) as TableName[];
 export type Records = { [T in TableName]: z.infer<(typeof RECORD_SCHEMAS)[T]> };
 export type Collection = { [T in TableName]: Records[T][] };
 
-export function emptyCollection(): Collection {
-  return {
-    beers: [],
-    batches: [],
-    consumptions: [],
-    adjustments: [],
-    tastings: [],
-    groups: [],
-    group_members: [],
-  };
-}
-
 export const collectionSchema = z.object(
   Object.fromEntries(TABLES.map((table) => [table, z.array(RECORD_SCHEMAS[table])])) as {
     [T in TableName]: z.ZodArray<(typeof RECORD_SCHEMAS)[T]>;

@@ -1,7 +1,8 @@
 import { open } from "node:fs/promises";
-import { deleteAgain, recoverFromRestore } from "../controllers/upkeep.controller";
+import { deleteAgain, recoverFromRestore } from "../controllers/restore.controller";
 import { deletionsIn } from "../deletion-log";
-import { pathAsTyped, runCommand } from "../run-command";
+import { pathAsTyped } from "../path-as-typed";
+import { runCommand } from "../run-command";
 
 await runCommand("The restore was not finished", async (store) => {
   await recoverFromRestore(store);

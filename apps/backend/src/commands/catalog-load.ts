@@ -4,7 +4,8 @@ import { readDelimited } from "@kratje/rules/import/files/delimited";
 import { FileRefusal } from "@kratje/rules/import/problems";
 import { readFile } from "node:fs/promises";
 import { loadProducts } from "../controllers/curation.controller";
-import { pathAsTyped, runCommand } from "../run-command";
+import { pathAsTyped } from "../path-as-typed";
+import { runCommand } from "../run-command";
 
 function explainStrayQuote(error: unknown): never {
   throw error instanceof FileRefusal

@@ -1,18 +1,9 @@
 import type { RateLimitName } from "@kratje/rules/rate-limits";
-import { type ErrorCode, Refusal } from "@kratje/schemas";
 import { keyedHash } from "../secrets";
 import type { Services } from "../services";
 import type { Counter } from "../store/counters.store";
 import type { Queries } from "../store/store";
-
-export class LimitReached extends Refusal {
-  readonly waitMs: number;
-
-  constructor(waitMs: number, code: ErrorCode = "too_many_requests") {
-    super(code);
-    this.waitMs = waitMs;
-  }
-}
+import { LimitReached } from "./refusals";
 
 /** What one address, network or user has left under a rate limit. */
 export interface Allowance {

@@ -1,4 +1,4 @@
-import { type CatalogEntry, Refusal } from "@kratje/schemas";
+import { type CatalogEntry, type ErrorCode, Refusal } from "@kratje/schemas";
 
 /** A field that has the right shape, and still can't be used. */
 export class InvalidField extends Refusal {
@@ -16,5 +16,14 @@ export class CatalogConflict extends Refusal {
   constructor(entry: CatalogEntry) {
     super("catalog_conflict");
     this.entry = entry;
+  }
+}
+
+export class LimitReached extends Refusal {
+  readonly waitMs: number;
+
+  constructor(waitMs: number, code: ErrorCode = "too_many_requests") {
+    super(code);
+    this.waitMs = waitMs;
   }
 }

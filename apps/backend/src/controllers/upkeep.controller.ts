@@ -1,9 +1,6 @@
 import { TRADE_KEPT_MS } from "@kratje/rules/trades/lifecycle";
-import { randomUUID } from "node:crypto";
 import { describeFault } from "../describe-fault";
 import type { Services } from "../services";
-import type { Store } from "../store/store";
-import { removeUser } from "./account.controller";
 
 export async function databaseAnswers({ store, logger }: Services): Promise<boolean> {
   try {
@@ -20,26 +17,4 @@ export async function removeExpired({ store, clock }: Services): Promise<void> {
     await subject.removeExpired(clock.now());
   }
   await store.trades.removeExpired(clock.now() - TRADE_KEPT_MS);
-}
-
-/**
- * Makes every device sync from scratch. Withdraws share codes and places on the Wall that may have
- * been given up since the backup, and trades that may have been decided.
- */
-export function recoverFromRestore(store: Store): Promise<void> {
-  return store.transaction(async ({ epoch, profiles, records, trades }) => {
-    await epoch.replace(randomUUID());
-    await records.unshareAllGroups();
-    await profiles.optAllOut();
-    await trades.cancelUndecided();
-  });
-}
-
-/** Says how many of these accounts a backup had brought back. */
-export async function deleteAgain(store: Store, userIds: readonly string[]): Promise<number> {
-  let deleted = 0;
-  for (const userId of userIds) {
-    if (await store.transaction((queries) => removeUser(queries, userId))) deleted++;
-  }
-  return deleted;
 }

@@ -3,8 +3,7 @@ import type { Context, ErrorHandler } from "hono";
 import { HTTPException } from "hono/http-exception";
 import type { ContentfulStatusCode } from "hono/utils/http-status";
 import type { ZodError } from "zod";
-import { LimitReached } from "../controllers/allowance";
-import { CatalogConflict, InvalidField } from "../controllers/refusals";
+import { CatalogConflict, InvalidField, LimitReached } from "../controllers/refusals";
 import { describeFault } from "../describe-fault";
 import type { Logger } from "../services";
 

@@ -1,7 +1,7 @@
 import { submissionSchema } from "@kratje/schemas";
 import { lookupKeys } from "../barcodes";
 import type { Sheet } from "../import/files/sheet";
-import { headerKey } from "../import/headers";
+import { type Columns, headerKey, recogniseColumns } from "../import/headers";
 import { readDecimal } from "../numbers";
 import { tidyText } from "../text";
 import { type FieldProblem, type Product, screenProduct } from "./product";
@@ -18,24 +18,16 @@ export interface ProductTable {
   problems: RowProblem[];
 }
 
-/** In order of preference, without case or punctuation. */
-const HEADINGS: Record<Field, string[]> = {
-  barcode: ["barcode", "ean", "ean13", "gtin", "upc", "streepjescode", "code"],
-  name: ["name", "beername", "productname", "beer", "naam", "bier"],
-  brewery: ["brewery", "breweryname", "brouwerij", "brand", "brands"],
-  style: ["style", "beerstyle", "stijl"],
-  abv: ["abv", "alcohol", "alcohol100g", "alcoholpercentage"],
-};
+/** Open Food Facts' headings. In a collector's own sheet, "code" could mean anything. */
+const FALLBACKS = { barcode: "code", brewery: "brands", abv: "alcohol100g" };
 
-function columnsOf(headings: readonly string[]): Map<string, number | undefined> {
-  const plain = headings.map(headerKey);
-  const columns = new Map(
-    Object.entries(HEADINGS).map(([field, names]) => [
-      field,
-      names.map((name) => plain.indexOf(name)).find((index) => index >= 0),
-    ]),
-  );
-  const missing = ["barcode", "name"].find((field) => columns.get(field) === undefined);
+function columnsOf(headings: readonly string[]): Columns {
+  const keys = headings.map(headerKey);
+  const fallbacks = Object.entries(FALLBACKS)
+    .filter(([, key]) => keys.includes(key))
+    .map(([field, key]) => [field, keys.indexOf(key)]);
+  const columns: Columns = { ...Object.fromEntries(fallbacks), ...recogniseColumns(headings) };
+  const missing = ["barcode", "name"].find((field) => !(field in columns));
   if (missing) throw new Error(`The first row has no column named "${missing}".`);
   return columns;
 }
@@ -68,7 +60,7 @@ export function readProductTable(sheet: Sheet): ProductTable {
     if (cells.slice(headings?.cells.length).some(Boolean)) {
       return { field: "cells", problem: "More than there are headings" };
     }
-    const product = productIn((field) => cells[columns.get(field) ?? -1] ?? "");
+    const product = productIn((field) => cells[columns[field] ?? -1] ?? "");
     if ("problem" in product) return product;
     const twin = lookupKeys(product.barcode).find((key) => rowOfBarcode.has(key));
     return twin ? { field: "barcode", problem: `Also in row ${rowOfBarcode.get(twin)}` } : product;

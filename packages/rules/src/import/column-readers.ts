@@ -1,9 +1,11 @@
 import { LIMITS } from "@kratje/schemas";
 import type { DayOrder } from "../days";
-import { currencyIn, readDecimal, volumeUnitIn } from "../numbers";
+import { readDecimal } from "../numbers";
 import { abvCell, countCell, currencyCell, priceCell, ratingCell, sizeCell } from "./cells/amounts";
+import { currencyIn } from "./cells/currency-names";
 import { dayCell, momentCell, weighDayOrder, yearCell } from "./cells/dates";
 import { type CellReader, NOTHING } from "./cells/verdict";
+import { volumeUnitIn } from "./cells/volumes";
 import { barcodeCell, listCell, nameCell, noteCell, placeCell } from "./cells/words";
 import type { Choices } from "./choices";
 import type { Field, FieldValues } from "./fields";

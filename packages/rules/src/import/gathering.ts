@@ -5,7 +5,7 @@ import { noteCell } from "./cells/words";
 import type { Choices } from "./choices";
 import type { Draft, DraftBeer, DraftGroup } from "./drafts";
 import { type Cause, FileRefusal } from "./problems";
-import type { Ask, Holding } from "./row-meaning";
+import type { Ask, Placing } from "./row-meaning";
 import type { ReadRow, RowFault } from "./rows";
 
 const FIRST_WINS = ["style", "abv", "barcode"] as const;
@@ -63,7 +63,7 @@ export class Gathering {
   }
 
   /** Rows of the same name and brewery are one beer, unless Kratje's own ids tell them apart. */
-  addBeer(row: ReadRow, name: string, { list, batch }: Holding, formerId?: string): DraftBeer {
+  addBeer(row: ReadRow, name: string, { list, batch }: Placing, formerId?: string): DraftBeer {
     const identity = this.identify(row);
     const key = (formerId ?? "") + identity;
     let beer = this.beers.get(key);

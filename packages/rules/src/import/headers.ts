@@ -1,5 +1,6 @@
-import { currencyIn, volumeUnitIn } from "../numbers";
 import { foldedWords } from "../text";
+import { currencyIn } from "./cells/currency-names";
+import { volumeUnitIn } from "./cells/volumes";
 import { type Field, FIELDS, HEADERS } from "./fields";
 
 /** For each field, the position of its column. */

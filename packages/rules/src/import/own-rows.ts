@@ -3,7 +3,7 @@ import type { CsvColumn } from "../export/csv-columns";
 import type { DraftBeer } from "./drafts";
 import type { Gathering } from "./gathering";
 import { headerKey } from "./headers";
-import { holdingOf, tastingOf } from "./row-meaning";
+import { placingOf, tastingOf } from "./row-meaning";
 import type { ReadRow } from "./rows";
 
 const ABOUT_A_BEER = ["consumption", "tasting", "group", "group_member"];
@@ -26,12 +26,12 @@ export class OwnRows {
 
   addBeer(row: ReadRow, name: string): DraftBeer {
     const { ask } = this.gathering;
-    const holding =
+    const placing =
       this.cell(row, "record") === "beer" && row.values.count === undefined
         ? { list: row.values.list ?? ask("list"), batch: null }
-        : holdingOf(row, "kratje", ask);
-    if (holding.batch) holding.batch.formerId = this.cell(row, "batch_id");
-    const beer = this.gathering.addBeer(row, name, holding, this.cell(row, "beer_id"));
+        : placingOf(row, "kratje", ask);
+    if (placing.batch) placing.batch.formerId = this.cell(row, "batch_id");
+    const beer = this.gathering.addBeer(row, name, placing, this.cell(row, "beer_id"));
     const catalogId = this.cell(row, "catalog_id");
     if (catalogId) beer.details.catalog_id ??= idField.safeParse(catalogId).data ?? null;
     return beer;

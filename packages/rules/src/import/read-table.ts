@@ -7,7 +7,7 @@ import type { Table } from "./open-file";
 import { OwnRows } from "./own-rows";
 import { forEachPaced } from "./pace";
 import { FileRefusal } from "./problems";
-import { holdingOf, tastingOf } from "./row-meaning";
+import { placingOf, tastingOf } from "./row-meaning";
 import { foreignText, type ReadRow, rowReader } from "./rows";
 import { sideRowTest } from "./side-rows";
 
@@ -23,10 +23,10 @@ export async function readTable(table: Table, choices: Choices, thisYear: number
   const { draft } = gathering;
 
   function addForeignBeer(row: ReadRow, name: string): DraftBeer {
-    const holding = holdingOf(row, layout.source, gathering.ask);
-    if (holding.batch && "count" in layout.columns && row.values.count === undefined)
+    const placing = placingOf(row, layout.source, gathering.ask);
+    if (placing.batch && "count" in layout.columns && row.values.count === undefined)
       gathering.report(row, { cause: "no_count" });
-    return gathering.addBeer(row, name, holding);
+    return gathering.addBeer(row, name, placing);
   }
 
   function addRow(row: ReadRow): void {

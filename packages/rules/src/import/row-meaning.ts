@@ -8,7 +8,7 @@ import type { ReadRow } from "./rows";
 /** Gives the user's choice, and notes that it was needed. */
 export type Ask = <Choice extends keyof Choices>(choice: Choice) => Choices[Choice];
 
-export interface Holding {
+export interface Placing {
   list: ListName;
   batch: DraftBatch | null;
 }
@@ -34,7 +34,7 @@ function batchOf({ values }: ReadRow, ask: Ask): DraftBatch {
 }
 
 /** The list that a row puts its beer on, and the bottles that it brings. */
-export function holdingOf(row: ReadRow, source: Source, ask: Ask): Holding {
+export function placingOf(row: ReadRow, source: Source, ask: Ask): Placing {
   if (source === "untappd_checkins") return { list: "done", batch: null };
   // Untappd gives a wish a quantity too.
   if (source === "untappd_list" && ask("list") === "wish") return { list: "wish", batch: null };

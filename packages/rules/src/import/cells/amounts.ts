@@ -7,17 +7,11 @@ import {
   ratingField,
   sizeField,
 } from "@kratje/schemas";
-import {
-  currencyIn,
-  MILLILITRES_IN,
-  readCents,
-  readDecimal,
-  readVolume,
-  readWhole,
-  type VolumeUnit,
-} from "../../numbers";
+import { readCents, readDecimal, readWhole } from "../../numbers";
 import type { FieldValues } from "../fields";
+import { currencyIn } from "./currency-names";
 import { orUnreadable, UNREADABLE, type Verdict, within } from "./verdict";
+import { MILLILITRES_IN, readVolume, type VolumeUnit } from "./volumes";
 
 /** Rounded as it will be stored, so that a second import finds it equal. */
 function decimalFor(field: typeof abvField, value: number | null): Verdict<number> {
