@@ -1,7 +1,7 @@
+import { languageOf } from "@kratje/rules/display/language";
 import { MINUTE_MS } from "@kratje/rules/durations";
 import { CODE_LIFE_MS } from "@kratje/rules/sign-in";
 import type { Language } from "@kratje/schemas";
-import { languageOf } from "../language";
 import type { Mail } from "./mailer";
 
 const MINUTES = CODE_LIFE_MS / MINUTE_MS;

@@ -29,14 +29,14 @@ function tally(beers: readonly SharedBeer[], say: Wording): string {
 
 function batchLine(batch: SharedBatch, say: Wording): Markup {
   const { count, size_ml, year, price_cents, currency } = batch;
-  const price = price_cents !== null && `${say.price(price_cents, currency)} ${say.perBottle}`;
-  const line = inOneLine(`${say.number(count)} × ${say.number(size_ml)} ml`, year, price);
+  const price = price_cents !== null && `${say.money(price_cents, currency)} ${say.perBottle}`;
+  const line = inOneLine(`${say.number(count)} × ${say.size(size_ml)}`, year, price);
   return html`<p class="batch">${line}</p>`;
 }
 
 function beerRow(beer: SharedBeer, say: Wording): Markup {
   const { name, brewery, style, abv, batches = [] } = beer;
-  const details = [brewery, inOneLine(style, abv !== null && say.strength(abv))].filter(Boolean);
+  const details = [brewery, inOneLine(style, abv !== null && say.abv(abv))].filter(Boolean);
   const bottles = bottlesOf([beer]);
   return html`<li class="beer">
     <div class="${clsx({ counted: bottles > 0 })}">

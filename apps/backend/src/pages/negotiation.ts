@@ -1,7 +1,7 @@
+import { languageOf } from "@kratje/rules/display/language";
 import { type Language, LANGUAGES } from "@kratje/schemas";
 import type { Context } from "hono";
 import { accepts } from "hono/accepts";
-import { languageOf } from "../language";
 
 const JSON_TYPE = "application/json";
 export const PAGE_TYPE = "text/html; charset=UTF-8";

@@ -1,5 +1,5 @@
-import { type Language, LANGUAGES } from "@kratje/schemas";
-import { type Locale, useLocales } from "expo-localization";
+import { languageOf } from "@kratje/rules/display/language";
+import { useLocales } from "expo-localization";
 import { createContext, type PropsWithChildren, type ReactNode, useMemo } from "react";
 import { I18nextProvider } from "react-i18next";
 import { type Formats, formatsFor } from "@/lib/formats";
@@ -11,16 +11,11 @@ const FormatsContext = createContext<Formats | null>(null);
 
 export const useFormats = (): Formats => useProvided(FormatsContext);
 
-function firstSpoken(locales: readonly Locale[]): Language {
-  const spoken = locales.flatMap((locale) =>
-    LANGUAGES.filter((code) => code === locale.languageCode),
-  );
-  return spoken[0] ?? "en";
-}
-
 export function LanguageProvider({ children }: PropsWithChildren): ReactNode {
   const locales = useLocales();
-  const language = useKratjeSelector((state) => state.device.language) ?? firstSpoken(locales);
+  const language =
+    useKratjeSelector((state) => state.device.language) ??
+    languageOf(...locales.map(({ languageCode }) => languageCode));
   const region = locales[0]?.regionCode ?? null;
   const translator = useMemo(() => translatorFor(language), [language]);
   const formats = useMemo(() => formatsFor(language, region), [language, region]);

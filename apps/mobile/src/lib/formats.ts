@@ -1,4 +1,5 @@
 import type { DayOrder } from "@kratje/rules/days";
+import { type NumberFormats, numberFormats } from "@kratje/rules/display/number-formats";
 import type { Language } from "@kratje/schemas";
 import { format } from "date-fns/format";
 import { enGB } from "date-fns/locale/en-GB";
@@ -6,14 +7,10 @@ import { enUS } from "date-fns/locale/en-US";
 import { nl } from "date-fns/locale/nl";
 import { parseISO } from "date-fns/parseISO";
 
-export interface Formats {
+export interface Formats extends NumberFormats {
   language: Language;
   locale: string;
   dayOrder: DayOrder;
-  number(value: number): string;
-  abv(value: number): string;
-  size(millilitres: number): string;
-  money(cents: number, currency: string | null): string;
   /** A calendar day or a stamp, as a date. */
   day(iso: string): string;
   moment(stamp: string): string;
@@ -32,31 +29,11 @@ export function formatsFor(language: Language, region: string | null): Formats {
   const withSeparator = (digits: string): string =>
     language === "nl" ? digits.replace(".", ",") : digits;
 
-  // Making a formatter costs far more than using one, and on Android it crosses into Java.
-  const formatters = new Map<string, Intl.NumberFormat>();
-  const formatted = (value: number, key: string, options?: Intl.NumberFormatOptions): string => {
-    const formatter = formatters.get(key) ?? new Intl.NumberFormat(locale.code, options);
-    formatters.set(key, formatter);
-    return formatter.format(value);
-  };
-
   return {
+    ...numberFormats(locale.code),
     language,
     locale: locale.code,
     dayOrder: locale === enUS ? "month-first" : "day-first",
-    number: (value) => formatted(value, "plain"),
-    abv: (value) =>
-      `${formatted(value, "abv", { minimumFractionDigits: 1, maximumFractionDigits: 2 })}%`,
-    size: (millilitres) => `${formatted(millilitres, "plain")} ml`,
-    money: (cents, currency) =>
-      currency
-        ? formatted(cents / 100, currency, {
-            style: "currency",
-            currency,
-            minimumFractionDigits: 2,
-            maximumFractionDigits: 2,
-          })
-        : formatted(cents / 100, "amount", { minimumFractionDigits: 2 }),
     day: (iso) => format(parseISO(iso), "PP", { locale }),
     moment: (stamp) => format(parseISO(stamp), "PPp", { locale }),
     month: (month) => format(parseISO(month), "LLLL y", { locale }),
