@@ -101,8 +101,9 @@ describe("deleting the account", () => {
     ]);
   });
 
-  it("can erase the device too, down to the bytes of its file", async () => {
+  it("can erase the device too, down to the bytes of its file and its log", async () => {
     await phone.account.remove("erase");
+    expect(await phone.sqlite.query("pragma wal_checkpoint", [])).toMatchObject([{ log: 0 }]);
     expect(Buffer.from(phone.sqlite.toFile()).toString("latin1")).not.toMatch(/anna|orval/i);
   });
 

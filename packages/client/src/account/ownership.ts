@@ -33,4 +33,5 @@ export async function eraseCollection(edit: Edit): Promise<void> {
 
   const { language, theme, clockOffset } = edit.state;
   await edit.remember({ ...FRESH_DEVICE, language, theme, clockOffset });
+  edit.wantsScrub = true;
 }

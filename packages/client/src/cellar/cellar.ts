@@ -1,4 +1,5 @@
 import type { SqlConnection } from "../database/connection";
+import { sql } from "../database/kysely.cjs";
 import { openDeviceDatabase } from "../database/open";
 import type { DeviceDatabase, DeviceTables } from "../database/tables";
 import { type DeviceState, readDeviceState } from "./device-state";
@@ -24,6 +25,12 @@ export interface Cellar {
   close(): Promise<void>;
 }
 
+/** Deleted rows stay readable in the file and its write-ahead log until a checkpoint. */
+async function scrub(db: DeviceDatabase): Promise<void> {
+  // The write is committed, so it must not be reported as failed.
+  await sql`pragma wal_checkpoint(truncate)`.execute(db).catch(() => undefined);
+}
+
 export async function openCellar(sqlite: SqlConnection, sources: Sources): Promise<Cellar> {
   const db = await openDeviceDatabase(sqlite);
   const listeners = new Set<(change: CellarChange) => void>();
@@ -44,6 +51,7 @@ export async function openCellar(sqlite: SqlConnection, sources: Sources): Promi
             return { edit, result, listing: await settle(transaction, edit.touched) };
           });
         state = edit.state;
+        if (edit.wantsScrub) await scrub(connection);
         const news = { ...listing, tables: edit.touched.tables, wantsSync: edit.wantsSync };
         for (const listener of listeners) listener(news);
         return result;

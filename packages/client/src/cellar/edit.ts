@@ -24,6 +24,8 @@ export class Edit {
     batchIds: new Set<string>(),
   };
   wantsSync = false;
+  /** What this edit deletes must leave no trace in the database's files. */
+  wantsScrub = false;
   state: DeviceState;
   private readonly deviceTime: () => number;
 
