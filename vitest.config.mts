@@ -5,7 +5,7 @@ export default defineConfig({
     include: [
       "packages/*/src/**/*.test.ts",
       "apps/backend/src/tests/*.test.ts",
-      "test/{contract,import,fake-backend,sync}/*.test.ts",
+      "test/{contract,import,fake-backend,stored,sync}/*.test.ts",
       "bench/__tests__/*.test.ts",
     ],
     setupFiles: ["test/support/seed-property-tests.ts"],

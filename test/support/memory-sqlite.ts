@@ -3,6 +3,7 @@ import initSqlJs from "sql.js";
 
 export interface MemorySqlite extends SqlConnection {
   toFile(): Uint8Array;
+  load(dump: string): void;
   /** Frees its memory, which is outside the reach of the garbage collector. */
   discard(): void;
 }
@@ -25,6 +26,7 @@ export async function openMemorySqlite(file?: Uint8Array): Promise<MemorySqlite>
     },
     close: () => Promise.resolve(),
     toFile: () => database.export(),
+    load: (dump) => void database.exec(dump),
     discard: () => database.close(),
   };
 }

@@ -7,6 +7,7 @@ import { postgresStore } from "@kratje/backend/store/postgres-store";
 import { createThrowawayDatabase } from "@kratje/dev/backend/databases";
 import { openInbox } from "@kratje/dev/backend/inbox";
 import { inboxPage } from "@kratje/dev/backend/inbox-page";
+import { sql } from "kysely";
 import { assembleBackend, type Overrides, type TestBackend } from "./test-backend";
 
 export interface RealBackend extends TestBackend {
@@ -18,9 +19,13 @@ export interface RealBackend extends TestBackend {
 }
 
 /** The backend on a free loopback port, with a database and an SMTP inbox of its own. */
-export async function startRealBackend(overrides: Overrides = {}): Promise<RealBackend> {
+export async function startRealBackend(
+  overrides: Overrides = {},
+  dump?: string,
+): Promise<RealBackend> {
   const database = await createThrowawayDatabase();
   const db = connectDatabase(database.url);
+  if (dump) await sql.raw(dump).execute(db);
   await migrate(db);
 
   const inbox = await openInbox();

@@ -42,9 +42,10 @@ export class TestDevice {
     this.sqlite = sqlite;
   }
 
-  static async install(backend: Backend, skew = 0): Promise<TestDevice> {
+  static async install(backend: Backend, skew = 0, dump?: string): Promise<TestDevice> {
     const device = new TestDevice(backend, await openMemorySqlite());
     device.skew = skew;
+    if (dump) device.sqlite.load(dump);
     await device.restart();
     return device;
   }
