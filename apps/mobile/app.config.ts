@@ -11,6 +11,9 @@ const CAMERA_REASON = {
   nl: "Kratje gebruikt de camera om streepjescodes en ruilcodes te scannen. Er worden geen beelden bewaard.",
 };
 
+/** What PRIVACY.md says leaves the phone, in Apple's terms, and whether it is tied to the user. */
+const COLLECTED = { EmailAddress: true, UserID: true, OtherUserContent: true, CrashData: false };
+
 const isDevelopmentBuild = process.env.APP_VARIANT === "development";
 
 const config: ExpoConfig = {
@@ -30,6 +33,16 @@ const config: ExpoConfig = {
     bundleIdentifier: IDENTIFIER,
     buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
+    // Without this, React Native writes a manifest that says that nothing is collected.
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: Object.entries(COLLECTED).map(([kind, linked]) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${kind}`,
+        NSPrivacyCollectedDataTypeLinked: linked,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ["NSPrivacyCollectedDataTypePurposeAppFunctionality"],
+      })),
+    },
     infoPlist: {
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,

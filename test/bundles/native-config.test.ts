@@ -89,6 +89,22 @@ describe("an iOS release", () => {
     });
   });
 
+  test("declares what it collects, and no tracking", () => {
+    const { NSPrivacyTracking, NSPrivacyCollectedDataTypes } = config.ios.privacyManifests;
+    expect(NSPrivacyTracking).toBe(false);
+    expect(
+      NSPrivacyCollectedDataTypes.map((data) => [
+        data.NSPrivacyCollectedDataType,
+        data.NSPrivacyCollectedDataTypeLinked,
+      ]),
+    ).toEqual([
+      ["NSPrivacyCollectedDataTypeEmailAddress", true],
+      ["NSPrivacyCollectedDataTypeUserID", true],
+      ["NSPrivacyCollectedDataTypeOtherUserContent", true],
+      ["NSPrivacyCollectedDataTypeCrashData", false],
+    ]);
+  });
+
   test("opens kratje:// links", () => {
     expect(infoPlist.CFBundleURLTypes).toEqual([{ CFBundleURLSchemes: ["kratje", "app.kratje"] }]);
   });
