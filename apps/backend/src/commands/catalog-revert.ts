@@ -1,16 +1,9 @@
-import { type CatalogEntry, emailField, idField } from "@kratje/schemas";
+import type { CatalogEntry } from "@kratje/schemas";
 import { parseArgs } from "node:util";
+import { accountId } from "../controllers/account.controller";
 import { revertAccount, type Reverted, revertEntry } from "../controllers/curation.controller";
 import { runCommand } from "../run-command";
 import type { Store } from "../store/store";
-
-async function accountId({ users }: Store, account: string): Promise<string> {
-  const id = idField.safeParse(account).success
-    ? (await users.find(account))?.id
-    : await users.idOf(emailField.catch("").parse(account));
-  if (!id) throw new Error("There is no such account.");
-  return id;
-}
 
 async function revertAsAsked(store: Store): Promise<Reverted[]> {
   const { barcode, account } = parseArgs({

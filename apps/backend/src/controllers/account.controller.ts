@@ -1,5 +1,6 @@
 import { withoutParty } from "@kratje/rules/trades/lifecycle";
 import { randomUUID } from "node:crypto";
+import { emailField, idField } from "@kratje/schemas";
 import { logDeletion } from "../deletion-log";
 import { keyedHash } from "../secrets";
 import type { Services } from "../services";
@@ -12,6 +13,15 @@ export async function createAccount(queries: Queries, email: string): Promise<st
   const userId = randomUUID();
   await queries.users.add(userId, email);
   return userId;
+}
+
+/** The account that an operator names by its id or its address. */
+export async function accountId({ users }: Queries, account: string): Promise<string> {
+  const id = idField.safeParse(account).success
+    ? (await users.find(account))?.id
+    : await users.idOf(emailField.catch("").parse(account));
+  if (!id) throw new Error("There is no such account.");
+  return id;
 }
 
 /** False if there is no such user. */

@@ -144,6 +144,27 @@ test("the after-restore command deletes again the accounts that the log names", 
   await expect(operate("after-restore", "no-such.log")).rejects.toThrow("no-such.log");
 });
 
+test("the delete command removes one account, and logs it for after a restore", async () => {
+  const server = await start();
+  const [leaver, stayer] = [
+    await quickSignIn(store, Date.now()),
+    await quickSignIn(store, Date.now()),
+  ];
+  await syncer(server, leaver).push(changes);
+  const log = await fileWith("");
+  await expect(operate("account-delete", leaver.email)).rejects.toThrow("Usage");
+  await expect(operate("account-delete", leaver.email, `${log}/below`)).rejects.toThrow("ENOTDIR");
+  expect((await call(server, "GET /sync", leaver)).outcome).toBe("200");
+
+  await operate("account-delete", leaver.email, log);
+  expect((await call(server, "GET /sync", leaver)).outcome).toBe("401 signed_out");
+  expect((await call(server, "GET /sync", stayer)).outcome).toBe("200");
+  expect(await db.selectFrom("records").selectAll().execute()).toEqual([]);
+
+  await store.users.add(leaver.user_id, leaver.email);
+  expect(await operate("after-restore", log)).toMatch(/again .*: 1\./);
+});
+
 test.each(["utf-8", "utf-16le", "windows-1252"])(
   "the load command fills a new database from a file in %s, and reports its invalid rows",
   async (encoding) => {
