@@ -43,14 +43,23 @@ test("a batch takes values as people type them, and remembers place and currency
   expect(batches).toMatchObject([{ ...usual, best_before: "2041-10-31" }, usual]);
 });
 
-test("the calendar fills the date field", async ({ app, page }) => {
+test("the calendar fills the date field", async ({ app }) => {
   await app.addBeer("Orval");
   await app.tap("Add batch");
   await app.fill({ "Best before": "1-3-2031" });
+  await app.tap("Open calendar", "March 2031", "2033", "Next", "14");
+  await expect(app.field("Best before")).toHaveValue("14/04/2033");
+});
+
+test("a calendar over a sheet hides that sheet, and leaves what was typed", async ({ app }) => {
+  await app.addBeer("Orval");
+  await app.tap("Add tasting note");
+  await app.fill({ "How was it?": "Dry", "Tasted on": "1-3-2024" });
   await app.tap("Open calendar");
-  await page.getByTestId("react-native-paper-dates-day-2031-2-14").tap();
-  await page.getByTestId("react-native-paper-dates-save").tap();
-  await expect(app.field("Best before")).toHaveValue("14/03/2031");
+  await expect(app.button("Save")).toBeHidden();
+  await app.tap("14");
+  await expect(app.field("Tasted on")).toHaveValue("14/03/2024");
+  await expect(app.field("How was it?")).toHaveValue("Dry");
 });
 
 test("leaving a form asks before typed text is lost", async ({ app }) => {

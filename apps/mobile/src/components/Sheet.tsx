@@ -1,5 +1,12 @@
 import { useIsFocused } from "expo-router";
-import { type PropsWithChildren, type ReactNode, useEffect } from "react";
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useEffect,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import {
   Keyboard,
@@ -33,12 +40,17 @@ const RISE = 320;
 const DRAG_TO_CLOSE = 80;
 const QUICKLY = { duration: 180 };
 
+/** Lets a sheet that opens from inside another hide that one from screen readers. */
+const OuterSheetContext = createContext<((covered: boolean) => void) | null>(null);
+
 /** The app's one kind of overlay. It is open for as long as it is mounted. */
 export function Sheet({ title, subtitle, footer, covered, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { cover } = useOverlays();
+  const coverOuter = use(OuterSheetContext);
+  const [innerOpen, setInnerOpen] = useState(false);
   const drop = useSharedValue(RISE);
 
   // A link may open another screen. The sheet then waits, with its own, until that is closed.
@@ -51,6 +63,10 @@ export function Sheet({ title, subtitle, footer, covered, onClose, children }: P
     drop.set(withTiming(0, QUICKLY));
     return cover();
   }, [cover, drop, focused]);
+  useEffect(() => {
+    coverOuter?.(true);
+    return () => coverOuter?.(false);
+  }, [coverOuter]);
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -67,7 +83,7 @@ export function Sheet({ title, subtitle, footer, covered, onClose, children }: P
         behavior="padding"
         role="dialog"
         aria-modal
-        aria-hidden={covered}
+        aria-hidden={covered || innerOpen}
         aria-label={title}
         onAccessibilityEscape={onClose}
         style={[styles.layer, { paddingTop: insets.top + 48 }, !focused && styles.away]}
@@ -90,14 +106,16 @@ export function Sheet({ title, subtitle, footer, covered, onClose, children }: P
               <Detail>{subtitle}</Detail>
             </View>
           </GestureDetector>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.body}
-          >
-            {children}
-          </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          <OuterSheetContext value={setInnerOpen}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}
+            >
+              {children}
+            </ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </OuterSheetContext>
         </Animated.View>
       </KeyboardAvoidingView>
     </Portal>

@@ -1,18 +1,13 @@
-import { dayOf, type PeriodEdge, readDay } from "@kratje/rules/days";
-import { parseISO } from "date-fns/parseISO";
+import { type PeriodEdge, readDay } from "@kratje/rules/days";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { TextInput } from "react-native-paper";
-import { DatePickerModal, en, enGB, nl, registerTranslation } from "react-native-paper-dates";
 import { useFormats } from "@/contexts/language-context";
 import { TARGET } from "@/styles/theme";
+import { CalendarSheet } from "./CalendarSheet";
 import { useEntry } from "./entry-context";
 import { TextEntry } from "./TextEntry";
-
-registerTranslation("en-US", en);
-registerTranslation("en-GB", enGB);
-registerTranslation("nl", nl);
 
 /** A date that is typed as the label prints it, or picked from a calendar. */
 export function DayEntry({ label, edge }: { label: string; edge: PeriodEdge }): ReactNode {
@@ -22,9 +17,9 @@ export function DayEntry({ label, edge }: { label: string; edge: PeriodEdge }): 
   const [picking, setPicking] = useState(false);
   const day = readDay(value, formats.dayOrder, edge);
 
-  function pick({ date }: { date: Date | undefined }): void {
+  function pick(picked: string): void {
     setPicking(false);
-    if (date) change(formats.typed.day(dayOf(date)));
+    change(formats.typed.day(picked));
   }
 
   return (
@@ -46,17 +41,7 @@ export function DayEntry({ label, edge }: { label: string; edge: PeriodEdge }): 
         }
       />
       {picking && (
-        <DatePickerModal
-          visible
-          mode="single"
-          label={label}
-          locale={formats.locale}
-          startWeekOnMonday={formats.dayOrder === "day-first"}
-          allowEditing={false}
-          date={day ? parseISO(day) : undefined}
-          onConfirm={pick}
-          onDismiss={() => setPicking(false)}
-        />
+        <CalendarSheet title={label} day={day} onPick={pick} onClose={() => setPicking(false)} />
       )}
     </>
   );
