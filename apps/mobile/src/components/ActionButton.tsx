@@ -7,7 +7,7 @@ import { useKratjeTheme } from "@/styles/themed";
 interface Props {
   label: string;
   icon?: string;
-  tone?: "main" | "side" | "quiet" | "danger";
+  tone?: "main" | "side" | "quiet" | "danger" | "quietDanger";
   disabled?: boolean;
   busy?: boolean;
   /** Shares the width of a `ButtonRow` with its neighbours. */
@@ -34,6 +34,7 @@ export function ActionButton({
     side: { ground: CLEAR, edge: colors.primary, ink: colors.primary },
     quiet: { ground: CLEAR, edge: CLEAR, ink: colors.primary },
     danger: { ground: colors.error, edge: colors.error, ink: colors.onError },
+    quietDanger: { ground: CLEAR, edge: CLEAR, ink: colors.error },
     disabled: {
       ground: tone === "quiet" ? CLEAR : colors.surfaceDisabled,
       edge: CLEAR,

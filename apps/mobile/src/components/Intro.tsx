@@ -1,17 +1,13 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { Icon, Text } from "react-native-paper";
-import { themedStyles, useKratjeTheme } from "@/styles/themed";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { type Emblem, IconDisc } from "./IconDisc";
 
 /** Says at the top of a screen what it is for. */
-export function Intro({ icon, text }: { icon: string; text: string }): ReactNode {
-  const { colors } = useKratjeTheme();
-  const styles = useStyles();
+export function Intro({ text, ...emblem }: Emblem & { text: string }): ReactNode {
   return (
     <View style={styles.row}>
-      <View style={styles.disc}>
-        <Icon source={icon} size={26} color={colors.primary} />
-      </View>
+      <IconDisc {...emblem} size={48} />
       <Text variant="bodyMedium" style={styles.text}>
         {text}
       </Text>
@@ -19,15 +15,7 @@ export function Intro({ icon, text }: { icon: string; text: string }): ReactNode
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 14 },
-  disc: {
-    alignItems: "center",
-    justifyContent: "center",
-    width: 48,
-    height: 48,
-    borderRadius: 24,
-    backgroundColor: colors.primaryContainer,
-  },
   text: { flex: 1, alignSelf: "center" },
-}));
+});

@@ -1,23 +1,17 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { Icon, Text } from "react-native-paper";
-import { themedStyles, useKratjeTheme } from "@/styles/themed";
+import { Text } from "react-native-paper";
+import { themedStyles } from "@/styles/themed";
+import { type Emblem, IconDisc } from "./IconDisc";
 
-interface Props extends PropsWithChildren {
-  icon: string;
+interface Props extends PropsWithChildren<Emblem> {
   title: string;
   text?: string;
-  colors?: { badge: string; ink: string };
 }
 
 /** Fills a screen that has nothing to show, and says what to do next. The children are its buttons. */
-export function Signpost({ icon, title, text, colors, children }: Props): ReactNode {
-  const theme = useKratjeTheme();
+export function Signpost({ title, text, children, ...emblem }: Props): ReactNode {
   const styles = useStyles();
-  const { badge, ink } = colors ?? {
-    badge: theme.colors.primaryContainer,
-    ink: theme.colors.primary,
-  };
 
   return (
     <ScrollView
@@ -25,9 +19,7 @@ export function Signpost({ icon, title, text, colors, children }: Props): ReactN
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.page}
     >
-      <View style={[styles.disc, { backgroundColor: badge }]}>
-        <Icon source={icon} size={42} color={ink} />
-      </View>
+      <IconDisc {...emblem} size={92} />
       <Text variant="titleLarge" role="heading" style={styles.title}>
         {title}
       </Text>
@@ -43,15 +35,7 @@ export function Signpost({ icon, title, text, colors, children }: Props): ReactN
 
 const useStyles = themedStyles(({ colors }) => ({
   page: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 10, padding: 28 },
-  disc: {
-    alignItems: "center",
-    justifyContent: "center",
-    width: 92,
-    height: 92,
-    marginBottom: 8,
-    borderRadius: 46,
-  },
-  title: { maxWidth: 280, fontSize: 19, lineHeight: 26, textAlign: "center" },
+  title: { maxWidth: 280, marginTop: 8, fontSize: 19, lineHeight: 26, textAlign: "center" },
   text: { maxWidth: 320, textAlign: "center", color: colors.onSurfaceVariant },
   // The last button can scroll clear of a floating one.
   buttons: { gap: 6, minWidth: 200, maxWidth: "100%", marginTop: 10, marginBottom: 48 },

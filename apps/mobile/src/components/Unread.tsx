@@ -11,6 +11,7 @@ export function Unread({ query }: { query: UseQueryResult }): ReactNode {
   if (!query.isError) return <Waiting />;
   return (
     <Signpost
+      alarming
       icon="database-alert-outline"
       title={t("common.notRead")}
       text={t("startup.wontOpenAdvice")}

@@ -52,7 +52,7 @@ export function DeleteAccountForm(): ReactNode {
       footer={<SubmitButton tone="danger" label={t("account.deleteNow")} submission={submission} />}
     >
       <ScrollBody>
-        <Intro icon="account-remove-outline" text={t("account.deleteEffect")} />
+        <Intro alarming icon="account-remove-outline" text={t("account.deleteEffect")} />
         <RowPanel>
           <Row
             title={t("account.eraseToo")}

@@ -60,7 +60,7 @@ export function ImportStart({ choice }: { choice: FileChoice }): ReactNode {
     <Screen title={t("importing.title")} footer={footer}>
       {choice.reading && <Waiting />}
       {refusal && (
-        <Signpost icon="file-alert-outline" title={refusal.title} text={refusal.advice} />
+        <Signpost alarming icon="file-alert-outline" title={refusal.title} text={refusal.advice} />
       )}
       {!choice.reading && !refusal && <Welcome />}
     </Screen>

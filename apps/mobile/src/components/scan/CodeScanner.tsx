@@ -40,7 +40,12 @@ export function CodeScanner(
   }
   if (broken) {
     return (
-      <Signpost icon="camera-off-outline" title={t("scan.broken")} text={t("scan.brokenAdvice")}>
+      <Signpost
+        alarming
+        icon="camera-off-outline"
+        title={t("scan.broken")}
+        text={t("scan.brokenAdvice")}
+      >
         <ActionButton label={t("common.retry")} onPress={() => setBroken(false)} />
       </Signpost>
     );

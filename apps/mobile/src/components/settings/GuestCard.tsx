@@ -42,7 +42,7 @@ export function GuestCard(): ReactNode {
       </ButtonRow>
       {email && (
         <ActionButton
-          tone="quiet"
+          tone="quietDanger"
           label={t("account.erase")}
           onPress={() => run(() => cellar.read(countUnpushed).then(setUnpushed))}
         />

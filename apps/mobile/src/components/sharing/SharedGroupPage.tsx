@@ -60,6 +60,7 @@ export function SharedGroupPage({
     <Screen title={t("joining.sharedGroup")}>
       {closed ? (
         <Signpost
+          alarming
           icon="link-variant-off"
           title={t("joining.closed")}
           text={t("joining.closedAdvice")}

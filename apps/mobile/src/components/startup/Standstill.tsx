@@ -28,7 +28,7 @@ export function Standstill({ error, onRetry, ...message }: Props): ReactNode {
 
   return (
     <SafeAreaView style={styles.screen}>
-      <Signpost {...message}>
+      <Signpost alarming {...message}>
         <ActionButton label={t("common.retry")} onPress={onRetry} />
       </Signpost>
     </SafeAreaView>

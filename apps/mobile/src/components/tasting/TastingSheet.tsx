@@ -73,7 +73,7 @@ export function TastingSheet({ beer, tasting, onClose }: Props): ReactNode {
       </form.AppField>
       {tasting && (
         <ActionButton
-          tone="quiet"
+          tone="quietDanger"
           icon="delete-outline"
           label={t("common.delete")}
           onPress={() => remove(tasting)}

@@ -44,7 +44,7 @@ export function TradeEnding({ ending, trade, emptied }: Props): ReactNode {
       title={t("trade.title")}
       footer={<ActionButton label={t("common.finished")} onPress={goBack} />}
     >
-      {ending !== "confirmed" && <Signpost {...failures[ending]} />}
+      {ending !== "confirmed" && <Signpost alarming {...failures[ending]} />}
       {ending === "confirmed" && trade && (
         <ScrollBody>
           <TradeStatus title={t("trade.done")} advice={t("trade.doneAdvice")} trade={trade}>
