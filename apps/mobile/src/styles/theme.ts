@@ -29,7 +29,7 @@ const LIGHT = {
   variant: "#EDF1EC",
   text: "#1A1C1A",
   muted: "#49524B",
-  outline: "#6C766E",
+  outline: "#666F68",
   divider: "#D9DFD9",
   error: "#B3261E",
   onError: "#FFFFFF",
