@@ -54,6 +54,11 @@
   visibility: hidden;
 }
 
+/* As on a phone, a text may be narrower than its longest word, such as an e-mail address. */
+:where([dir="auto"]) {
+  min-width: 0;
+}
+
 /* Hidden overflow can still be scrolled, by focus for one, which would leave a page half in view. */
 #root .pager > * {
   min-height: 0;
