@@ -106,9 +106,9 @@ test("your own code is refused, and a rejection reaches both screens", async ({
   await offerTwo(a, camera);
   await a.tap("Back");
   await a.row("Receive bottles").tap();
-  await expect(a.heading(/This is your own code/)).toBeVisible();
-  await a.tap("Back");
-  await a.row("Back to your trade").tap();
+  await expect(a.heading("This is your own code")).toBeVisible();
+  await a.tap("Back to your trade");
+  await expect(a.heading("Waiting for other side")).toBeVisible();
 
   const b = await openPhone();
   await scan(b);

@@ -4,6 +4,7 @@ export const filters = bilingual({
   en: {
     title: "Filter",
     find: "Shelf, style or brewery",
+    noneFound: "None of your shelves, styles or breweries has that name.",
     clear: "Clear filters",
     nothing: "Nothing here passes these filters",
     showAll: "Show without filters",
@@ -27,6 +28,7 @@ export const filters = bilingual({
   nl: {
     title: "Filteren",
     find: "Plank, stijl, brouwerij",
+    noneFound: "Je hebt geen plank, stijl of brouwerij die zo heet.",
     clear: "Filters wissen",
     nothing: "Hier past niets bij deze filters",
     showAll: "Toon zonder filters",

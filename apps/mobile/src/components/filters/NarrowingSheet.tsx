@@ -9,6 +9,7 @@ import { useGroups } from "@/hooks/use-collection";
 import { useKratjeSelector } from "@/store";
 import { selectBeers, selectShelves } from "@/store/listing";
 import { filterChanged } from "@/store/view";
+import { Detail } from "../Detail";
 import { FullWidth } from "../FullWidth";
 import { Pill, Pills } from "../Pill";
 import { SearchBox } from "../SearchBox";
@@ -36,7 +37,7 @@ export function NarrowingSheet({ onClose }: { onClose(): void }): ReactNode {
 
   const options = (title: string, field: keyof BeerFilter, values: readonly string[]): ReactNode =>
     values.length > 0 && (
-      <Section title={title}>
+      <Section key={field} title={title}>
         <Pills>
           {values.map((value) => {
             const on = filter[field] === value;
@@ -54,6 +55,11 @@ export function NarrowingSheet({ onClose }: { onClose(): void }): ReactNode {
       </Section>
     );
   const usual = (values: (string | null)[]): string[] => suggest(values, typed, MOST_SHOWN);
+  const found = [
+    options(t("batch.shelf"), "shelf", usual(shelves)),
+    options(t("beer.style"), "style", usual(beers.map(({ style }) => style))),
+    options(t("beer.brewery"), "brewery", usual(beers.map(({ brewery }) => brewery))),
+  ];
 
   return (
     <Sheet title={t("filters.title")} onClose={onClose}>
@@ -72,9 +78,8 @@ export function NarrowingSheet({ onClose }: { onClose(): void }): ReactNode {
           )}
         </>
       )}
-      {options(t("batch.shelf"), "shelf", usual(shelves))}
-      {options(t("beer.style"), "style", usual(beers.map(({ style }) => style)))}
-      {options(t("beer.brewery"), "brewery", usual(beers.map(({ brewery }) => brewery)))}
+      {found}
+      {typed !== "" && !found.some(Boolean) && <Detail>{t("filters.noneFound")}</Detail>}
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import type { GroupInFull } from "@kratje/client/queries/groups";
+import { router } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAttempt } from "@/hooks/use-attempt";
@@ -6,12 +7,14 @@ import { useBeerSearch } from "@/hooks/use-beer-search";
 import { useMembership } from "@/hooks/use-membership";
 import { dotted } from "@/lib/dotted";
 import { goBack } from "@/lib/go-back";
+import { BOTTLE_ICON } from "@/styles/icons";
 import { ActionButton } from "../ActionButton";
 import { BeerRow } from "../beer/BeerRow";
 import { NoMatches } from "../lists/NoMatches";
 import { RowList } from "../RowList";
 import { Screen } from "../Screen";
 import { SearchBox } from "../SearchBox";
+import { Signpost } from "../Signpost";
 import { Strip } from "../Strip";
 
 /** Each tick is saved at once, so leaving this screen loses nothing. */
@@ -23,6 +26,17 @@ export function MemberPicker({ group, beerIds }: GroupInFull): ReactNode {
   const search = useBeerSearch(typed);
   const members = useMemo(() => new Set(beerIds), [beerIds]);
 
+  const noBeers = (
+    <Signpost icon={BOTTLE_ICON} title={t("groups.noBeers")} text={t("groups.noBeersAdvice")}>
+      <ActionButton
+        tone="side"
+        icon="barcode-scan"
+        label={t("lists.scanBottle")}
+        onPress={() => router.navigate("/scan")}
+      />
+    </Signpost>
+  );
+
   return (
     <Screen
       title={t("groups.addBeers")}
@@ -33,7 +47,7 @@ export function MemberPicker({ group, beerIds }: GroupInFull): ReactNode {
       <RowList
         rows={search.rows}
         subject={search.query}
-        empty={<NoMatches search={search} />}
+        empty={<NoMatches search={search} unsearched={noBeers} />}
         renderRow={(beer) => (
           <BeerRow
             beer={beer}

@@ -4,18 +4,18 @@ import type { BeerSearch } from "@/hooks/use-beer-search";
 import { Signpost } from "../Signpost";
 import { Waiting } from "../Waiting";
 
-export function NoMatches({
-  search,
-  children,
-}: PropsWithChildren<{ search: BeerSearch }>): ReactNode {
+interface Props extends PropsWithChildren {
+  search: BeerSearch;
+  /** Shown when there are no beers even with nothing typed. */
+  unsearched?: ReactNode;
+}
+
+export function NoMatches({ search, unsearched, children }: Props): ReactNode {
   const { t } = useTranslation();
   if (!search.complete) return <Waiting />;
+  if (!search.query) return unsearched;
   return (
-    <Signpost
-      icon="magnify"
-      title={t("lists.noMatches")}
-      text={t(search.query ? "lists.noMatchesAdvice" : "lists.empty")}
-    >
+    <Signpost icon="magnify" title={t("lists.noMatches")} text={t("lists.noMatchesAdvice")}>
       {children}
     </Signpost>
   );

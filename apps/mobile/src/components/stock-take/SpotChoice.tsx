@@ -9,7 +9,9 @@ import { useKratjeSelector } from "@/store";
 import { selectShelves } from "@/store/listing";
 import { ActionButton } from "../ActionButton";
 import { Intro } from "../Intro";
+import { RowPanel } from "../Panel";
 import { Pill, Pills } from "../Pill";
+import { Row } from "../Row";
 import { Screen } from "../Screen";
 import { ScrollBody } from "../ScrollBody";
 import { Section } from "../Section";
@@ -33,13 +35,7 @@ export function SpotChoice(): ReactNode {
   return (
     <Screen
       title={t("stockTake.title")}
-      footer={
-        <ActionButton
-          label={count > 0 ? t("stockTake.start", { count }) : t("stockTake.nothingHere")}
-          disabled={count === 0}
-          onPress={start}
-        />
-      }
+      footer={count > 0 && <ActionButton label={t("stockTake.start", { count })} onPress={start} />}
     >
       <ScrollBody>
         <Intro icon="clipboard-check-outline" text={t("stockTake.how")} />
@@ -60,6 +56,15 @@ export function SpotChoice(): ReactNode {
               ))}
             </Pills>
           </Section>
+        )}
+        {count === 0 && (
+          <RowPanel>
+            <Row
+              icon="bottle-wine-outline"
+              title={t("stockTake.nothingHere")}
+              details={[t("stockTake.nothingHereAdvice")]}
+            />
+          </RowPanel>
         )}
       </ScrollBody>
     </Screen>

@@ -5,12 +5,14 @@ import { StyleSheet, View } from "react-native";
 import { useNotify } from "@/contexts/notice-context";
 import { useBeerSearch } from "@/hooks/use-beer-search";
 import { useBeer } from "@/hooks/use-collection";
+import { BOTTLE_ICON } from "@/styles/icons";
 import { SPACE } from "@/styles/theme";
 import { BottlesSheet } from "../batch/BottlesSheet";
 import { BeerRow } from "../beer/BeerRow";
 import { NoMatches } from "../lists/NoMatches";
 import { RowList } from "../RowList";
 import { SearchBox } from "../SearchBox";
+import { Signpost } from "../Signpost";
 import { type Picked, toItems } from "./picked";
 import { TradeItems } from "./TradeItems";
 
@@ -41,13 +43,17 @@ export function BottlePicker({
     setTyped("");
   }
 
+  const noStock = (
+    <Signpost icon={BOTTLE_ICON} title={t("trade.noStock")} text={t("trade.noStockAdvice")} />
+  );
+
   return (
     <>
       <SearchBox label={t("trade.search")} value={typed} onChange={setTyped} />
       <RowList
         rows={inStock}
         subject={`${search.query} ${picked.length}`}
-        empty={<NoMatches search={search} />}
+        empty={<NoMatches search={search} unsearched={noStock} />}
         renderRow={(beer) => <BeerRow beer={beer} onPress={() => setBeerId(beer.id)} />}
         ListHeaderComponent={
           <View style={picked.length > 0 && styles.picked}>

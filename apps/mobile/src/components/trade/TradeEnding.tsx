@@ -1,4 +1,5 @@
 import type { Beer, Trade } from "@kratje/schemas";
+import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Icon } from "react-native-paper";
@@ -44,7 +45,17 @@ export function TradeEnding({ ending, trade, emptied }: Props): ReactNode {
       title={t("trade.title")}
       footer={<ActionButton label={t("common.finished")} onPress={goBack} />}
     >
-      {ending !== "confirmed" && <Signpost alarming {...failures[ending]} />}
+      {ending !== "confirmed" && (
+        <Signpost alarming {...failures[ending]}>
+          {ending === "unknown" && (
+            <ActionButton
+              tone="side"
+              label={t("trade.anotherCode")}
+              onPress={() => router.replace("/trades/receive")}
+            />
+          )}
+        </Signpost>
+      )}
       {ending === "confirmed" && trade && (
         <ScrollBody>
           <TradeStatus title={t("trade.done")} advice={t("trade.doneAdvice")} trade={trade}>

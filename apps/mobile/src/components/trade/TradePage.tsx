@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "../Screen";
-import { Signpost } from "../Signpost";
 import { Unanswered } from "../Unanswered";
 import { OfferReview } from "./OfferReview";
+import { OwnCode } from "./OwnCode";
 import { TradeEnding } from "./TradeEnding";
 import { TradeUnderWay } from "./TradeUnderWay";
 import { useTrade } from "./use-trade";
@@ -18,11 +18,7 @@ export function TradePage({ code, received }: { code: string; received: boolean 
   if (!trade || (received && trade.role === "offerer")) {
     return (
       <Screen title={t("trade.title")}>
-        {trade ? (
-          <Signpost icon="qrcode-remove" title={t("errors.own_trade")} />
-        ) : (
-          <Unanswered queries={[query]} />
-        )}
+        {trade ? <OwnCode code={code} /> : <Unanswered queries={[query]} />}
       </Screen>
     );
   }
