@@ -18,8 +18,9 @@ export const sync = bilingual({
     waiting_other: "{{count, number}} changes waiting",
     rejected_one: "{{count, number}} change was rejected",
     rejected_other: "{{count, number}} changes were rejected",
-    seeWhich: "See which",
-    rejectedAdvice: "They stay on this phone. Editing one, or Sync now, sends it again.",
+    seeWhy: "See why",
+    rejectedAdvice_one: "It stays on this phone. Edit it or tap Sync now to send it again.",
+    rejectedAdvice_other: "They stay on this phone. Edit them or tap Sync now to send them again.",
     records: {
       beers: "Beer",
       batches: "Batch",
@@ -47,9 +48,11 @@ export const sync = bilingual({
     waiting_other: "{{count, number}} wijzigingen wachten",
     rejected_one: "{{count, number}} wijziging is geweigerd",
     rejected_other: "{{count, number}} wijzigingen zijn geweigerd",
-    seeWhich: "Bekijk welke",
-    rejectedAdvice:
-      "Ze blijven op deze telefoon staan. Na bewerken of Nu synchroniseren worden ze opnieuw verstuurd.",
+    seeWhy: "Bekijk waarom",
+    rejectedAdvice_one:
+      "Die blijft op deze telefoon staan. Pas hem aan of tik op Nu synchroniseren om hem opnieuw te versturen.",
+    rejectedAdvice_other:
+      "Ze blijven op deze telefoon staan. Pas ze aan of tik op Nu synchroniseren om ze opnieuw te versturen.",
     records: {
       beers: "Bier",
       batches: "Partij",

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useCellar } from "@/contexts/cellar-context";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useKratjeSelector } from "@/store";
+import { Chevron } from "../Chevron";
 import { IconAction } from "../IconAction";
 import { RowPanel } from "../Panel";
 import { Row } from "../Row";
@@ -41,7 +42,9 @@ function WaitingRow({ mine, theirs, refusal }: WaitingSubmission): ReactNode {
         title={t("catalog.compare")}
         details={[t("catalog.changedFirst", { name: mine.name })]}
         onPress={() => setComparing(true)}
-      />
+      >
+        <Chevron />
+      </Row>
       {comparing && (
         <ConflictSheet mine={mine} theirs={theirs} onClose={() => setComparing(false)} />
       )}

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCellarQuery } from "@/hooks/use-cellar-query";
 import { dotted } from "@/lib/dotted";
+import { Chevron } from "../Chevron";
 import { MenuSheet } from "../MenuSheet";
 import { Row } from "../Row";
 
@@ -22,16 +23,19 @@ export function RejectedRow({ count }: { count: number }): ReactNode {
         icon="alert-circle-outline"
         tone="danger"
         title={title}
-        details={[t("sync.seeWhich")]}
+        details={[t("sync.seeWhy")]}
         onPress={() => setOpen(true)}
-      />
+      >
+        <Chevron />
+      </Row>
       {open && (
         <MenuSheet
           title={title}
-          subtitle={t("sync.rejectedAdvice")}
+          subtitle={t("sync.rejectedAdvice", { count })}
           items={changes.map(({ table, code, subject }) => ({
             title: dotted(subject?.name, t(`sync.records.${table}`)),
             details: [t(`errors.${code}`)],
+            children: subject && <Chevron />,
             onPress: () => subject && router.navigate(`/${subject.table}/${subject.id}`),
           }))}
           onClose={() => setOpen(false)}
