@@ -6,14 +6,17 @@ import { themedStyles } from "@/styles/themed";
 /** A card with room around and between its children. */
 export function Panel({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
-  return <View style={[styles.card, styles.padded]}>{children}</View>;
+  return <View style={[styles.card, styles.raised, styles.padded]}>{children}</View>;
 }
 
-/** A card of rows with a hairline between them. */
-export function RowPanel({ children }: PropsWithChildren): ReactNode {
+/** A card of rows with a hairline between them. On another card or a sheet it needs an outline. */
+export function RowPanel({
+  outlined,
+  children,
+}: PropsWithChildren<{ outlined?: boolean }>): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, outlined ? styles.outlined : styles.raised]}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((row, index) => (
@@ -26,12 +29,9 @@ export function RowPanel({ children }: PropsWithChildren): ReactNode {
 }
 
 const useStyles = themedStyles(({ colors, cardShadow }) => ({
-  card: {
-    borderRadius: CARD_RADIUS,
-    overflow: "hidden",
-    backgroundColor: colors.surface,
-    boxShadow: cardShadow,
-  },
+  card: { borderRadius: CARD_RADIUS, overflow: "hidden", backgroundColor: colors.surface },
+  raised: { boxShadow: cardShadow },
+  outlined: { borderWidth: 1, borderColor: colors.outlineVariant },
   padded: { gap: 14, padding: SPACE },
   divided: { borderTopWidth: 1, borderColor: colors.surfaceVariant },
 }));

@@ -8,14 +8,7 @@ import {
   useState,
 } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from "react-native";
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Portal, Text } from "react-native-paper";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -25,6 +18,7 @@ import { useHardwareBack } from "@/hooks/use-hardware-back";
 import { SPACE } from "@/styles/theme";
 import { themedStyles } from "@/styles/themed";
 import { Detail } from "./Detail";
+import { SheetBody } from "./SheetBody";
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -107,13 +101,7 @@ export function Sheet({ title, subtitle, footer, covered, onClose, children }: P
             </View>
           </GestureDetector>
           <OuterSheetContext value={setInnerOpen}>
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.body}
-            >
-              {children}
-            </ScrollView>
+            <SheetBody>{children}</SheetBody>
             {footer && <View style={styles.footer}>{footer}</View>}
           </OuterSheetContext>
         </Animated.View>
@@ -142,6 +130,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: 2,
     backgroundColor: colors.outlineVariant,
   },
-  body: { gap: 10, paddingHorizontal: SPACE, paddingVertical: 4 },
   footer: { gap: 8, paddingHorizontal: SPACE, paddingTop: 12 },
 }));

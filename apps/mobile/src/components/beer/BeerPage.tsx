@@ -80,9 +80,11 @@ export function BeerPage({ beer, batches, groups, tastings }: BeerInFull): React
         </RowPanel>
         {beer.barcode && (
           <Section title={t("beer.barcode")}>
-            <Text variant="bodyMedium" selectable>
-              {beer.barcode}
-            </Text>
+            <Panel>
+              <Text variant="bodyMedium" selectable>
+                {beer.barcode}
+              </Text>
+            </Panel>
           </Section>
         )}
       </ScrollBody>

@@ -5,6 +5,7 @@ import type { CatalogEntry } from "@kratje/schemas";
 import { keepPreviousData } from "@tanstack/react-query";
 import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { useFormats } from "@/contexts/language-context";
 import { useCellarQuery } from "@/hooks/use-cellar-query";
 import { useServerQuery } from "@/hooks/use-server-query";
@@ -38,17 +39,21 @@ export function CatalogSuggestions({
   if (entries.length === 0) return null;
 
   return (
-    <Section icon="book-open-variant" title={t("catalog.suggestions")}>
-      <RowPanel>
-        {entries.slice(0, MOST_SHOWN).map((entry) => (
-          <Row
-            key={entry.id}
-            title={entry.name}
-            details={[breweryAndStyle(entry, formats)]}
-            onPress={() => onPick(entry)}
-          />
-        ))}
-      </RowPanel>
-    </Section>
+    <View style={styles.belowField}>
+      <Section icon="book-open-variant" title={t("catalog.suggestions")}>
+        <RowPanel outlined>
+          {entries.slice(0, MOST_SHOWN).map((entry) => (
+            <Row
+              key={entry.id}
+              title={entry.name}
+              details={[breweryAndStyle(entry, formats)]}
+              onPress={() => onPick(entry)}
+            />
+          ))}
+        </RowPanel>
+      </Section>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ belowField: { marginTop: 8 } });

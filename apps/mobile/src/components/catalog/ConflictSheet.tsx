@@ -57,7 +57,7 @@ export function ConflictSheet({ mine, theirs, onClose }: Props): ReactNode {
     >
       {versions.map(({ title, label }) => (
         <Section key={title} title={title}>
-          <RowPanel>
+          <RowPanel outlined>
             <Row title={label.name} details={[label.brewery, styleAndAbv(label, formats)]} />
           </RowPanel>
         </Section>
