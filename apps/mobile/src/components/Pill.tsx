@@ -10,11 +10,20 @@ interface Props {
   filled?: boolean;
   /** Makes the pill a choice that is on when filled. */
   role?: "radio" | "checkbox";
+  /** Lines up pills whose labels are about as long. */
+  minWidth?: number;
   onPress(): void;
 }
 
 /** A chip inside a target that is large enough for a thumb. */
-export function Pill({ label, icon, filled = false, role, onPress }: Props): ReactNode {
+export function Pill({
+  label,
+  icon,
+  filled = false,
+  role,
+  minWidth = TARGET,
+  onPress,
+}: Props): ReactNode {
   const { colors } = useKratjeTheme();
   const ink = filled ? colors.onPrimaryContainer : colors.onSurfaceVariant;
   const look = filled
@@ -28,7 +37,7 @@ export function Pill({ label, icon, filled = false, role, onPress }: Props): Rea
     <Pressable
       role={role ?? "button"}
       aria-checked={role && filled}
-      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.target, { minWidth }, pressed && styles.pressed]}
       onPress={() => onPress()}
     >
       <View style={[styles.chip, look]}>
@@ -49,7 +58,6 @@ const styles = StyleSheet.create({
   wrap: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
   target: {
     justifyContent: "center",
-    minWidth: TARGET,
     maxWidth: "100%",
     minHeight: TARGET,
     paddingVertical: 4,

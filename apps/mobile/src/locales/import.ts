@@ -64,6 +64,7 @@ export const importing = bilingual({
     columns: "Columns",
     columnsUsed: "{{used}} of {{total}} in use",
     column: "Column {{letter}}",
+    columnHolds: "What is in this column?",
     hasHeader: "Row {{row}} holds the headings",
     unused: "Not imported",
     fields: {
@@ -176,6 +177,7 @@ export const importing = bilingual({
     columns: "Kolommen",
     columnsUsed: "{{used}} van de {{total}} in gebruik",
     column: "Kolom {{letter}}",
+    columnHolds: "Wat staat er in deze kolom?",
     hasHeader: "In rij {{row}} staan de koppen",
     unused: "Niet importeren",
     fields: {

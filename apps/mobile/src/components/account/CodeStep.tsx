@@ -52,7 +52,7 @@ export function CodeStep({
       footer={
         <SubmitButton
           label={t(signUp ? "signIn.signUp" : "signIn.title")}
-          submission={submission}
+          submission={{ ...submission, failure: null }}
         />
       }
     >
@@ -73,6 +73,7 @@ export function CodeStep({
                 autoComplete="one-time-code"
                 autoFocus
                 contentStyle={styles.code}
+                failure={submission.failure}
                 onSubmitEditing={submission.submit}
               />
             )}

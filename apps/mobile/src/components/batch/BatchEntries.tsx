@@ -6,7 +6,6 @@ import { StyleSheet, View } from "react-native";
 import { usePlaceSegments } from "@/hooks/use-place-segments";
 import { ActionButton } from "../ActionButton";
 import { Panel } from "../Panel";
-import { Section } from "../Section";
 import { ShelfEntry } from "./ShelfEntry";
 import { SizeEntry } from "./SizeEntry";
 import type { BatchFormApi } from "./use-batch-form";
@@ -22,18 +21,16 @@ export function BatchEntries({ form }: { form: BatchFormApi }): ReactNode {
 
   return (
     <Panel>
-      <Section title={t("batch.count")}>
-        <form.AppField name="count">
-          {({ CountEntry }) => (
-            <CountEntry
-              label={t("batch.count")}
-              min={0}
-              max={LIMITS.count}
-              shortcuts={USUAL_COUNTS}
-            />
-          )}
-        </form.AppField>
-      </Section>
+      <form.AppField name="count">
+        {({ CountEntry }) => (
+          <CountEntry
+            label={t("batch.count")}
+            min={0}
+            max={LIMITS.count}
+            shortcuts={USUAL_COUNTS}
+          />
+        )}
+      </form.AppField>
       <form.AppField name="size_ml">{() => <SizeEntry />}</form.AppField>
       <form.AppField name="place">
         {({ ChoiceEntry }) => <ChoiceEntry label={t("batch.place")} segments={places} />}

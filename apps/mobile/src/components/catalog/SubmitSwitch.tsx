@@ -2,6 +2,7 @@ import { sameLabel } from "@kratje/rules/labels";
 import type { Label } from "@kratje/schemas";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useFormats } from "@/contexts/language-context";
 import { useSessionId } from "@/hooks/use-session-id";
 import { wholeLabel } from "@/lib/describe";
@@ -25,13 +26,16 @@ export function SubmitSwitch({ catalog: { barcode, entry, on, setOn }, label }: 
 
   const standing = entry ? t("catalog.says", { label: wholeLabel(entry, formats) }) : null;
   return (
-    <FullWidth>
-      <SwitchRow
-        title={t("catalog.submit")}
-        details={[t("catalog.submitEffect"), standing]}
-        on={on}
-        onChange={setOn}
-      />
-    </FullWidth>
+    <View>
+      <FullWidth>
+        <SwitchRow
+          title={t("catalog.submit")}
+          details={[t("catalog.submitEffect")]}
+          on={on}
+          onChange={setOn}
+        />
+      </FullWidth>
+      <Detail>{standing}</Detail>
+    </View>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Counter } from "../Counter";
 import { Problem } from "../Problem";
+import { Section } from "../Section";
 import { useEntry } from "./entry-context";
 import { Shortcuts } from "./Shortcuts";
 
@@ -15,11 +16,13 @@ interface Props {
 export function CountEntry({ shortcuts, ...counter }: Props): ReactNode {
   const { value, problem, change } = useEntry();
   return (
-    <View style={styles.entry}>
-      <Counter {...counter} value={value} onChange={change} />
-      <Problem>{problem}</Problem>
-      {shortcuts && <Shortcuts values={shortcuts} />}
-    </View>
+    <Section title={counter.label}>
+      <View style={styles.entry}>
+        <Counter {...counter} value={value} onChange={change} />
+        <Problem>{problem}</Problem>
+        {shortcuts && <Shortcuts values={shortcuts} />}
+      </View>
+    </Section>
   );
 }
 

@@ -57,6 +57,7 @@ export function CurrencyButton({ value, onChange }: Props): ReactNode {
                   key={code}
                   role="radio"
                   label={code}
+                  minWidth={65}
                   filled={code === value}
                   onPress={() => choose(code)}
                 />

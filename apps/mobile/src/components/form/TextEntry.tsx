@@ -4,12 +4,17 @@ import { Problem } from "../Problem";
 import { useEntry } from "./entry-context";
 import { OutlinedInput, type OutlinedInputProps } from "./OutlinedInput";
 
+interface Props extends OutlinedInputProps {
+  /** Why saving failed, in a form that has only this field. */
+  failure?: string | null;
+}
+
 /** The children come under the input: shortcuts, suggestions or a hint. */
-export function TextEntry({ children, ...input }: OutlinedInputProps): ReactNode {
-  const { value, problem, change } = useEntry();
+export function TextEntry({ failure, children, ...input }: Props): ReactNode {
+  const { value, problem = failure, change } = useEntry();
   return (
     <View style={styles.entry}>
-      <OutlinedInput value={value} onChangeText={change} error={problem !== undefined} {...input} />
+      <OutlinedInput value={value} onChangeText={change} error={Boolean(problem)} {...input} />
       <Problem>{problem}</Problem>
       {children}
     </View>

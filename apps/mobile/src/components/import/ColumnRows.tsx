@@ -13,6 +13,7 @@ import { Detail } from "../Detail";
 import { RowPanel } from "../Panel";
 import { Pill, Pills } from "../Pill";
 import { Row } from "../Row";
+import { Section } from "../Section";
 import { Sheet } from "../Sheet";
 import { SwitchRow } from "../SwitchRow";
 import { shortened } from "./wording";
@@ -83,17 +84,19 @@ export function ColumnRows({ found, layout, onChange }: Props): ReactNode {
       </RowPanel>
       {asked && (
         <Sheet title={titleOf(asked)} subtitle={examplesOf(asked)} onClose={() => setAsked(null)}>
-          <Pills>
-            {[...FIELDS, null].map((field) => (
-              <Pill
-                key={field}
-                role="radio"
-                label={t(field ? `importing.fields.${field}` : "importing.unused")}
-                filled={field === asked.field}
-                onPress={() => assign(asked, field)}
-              />
-            ))}
-          </Pills>
+          <Section title={t("importing.columnHolds")}>
+            <Pills>
+              {[...FIELDS, null].map((field) => (
+                <Pill
+                  key={field}
+                  role="radio"
+                  label={t(field ? `importing.fields.${field}` : "importing.unused")}
+                  filled={field === asked.field}
+                  onPress={() => assign(asked, field)}
+                />
+              ))}
+            </Pills>
+          </Section>
         </Sheet>
       )}
     </>

@@ -6,7 +6,6 @@ import { type Reader, required } from "@/lib/forms/inputs";
 import { useKratjeTheme } from "@/styles/themed";
 import { useEntryForm } from "../form/use-entry-form";
 import { IconAction } from "../IconAction";
-import { Problem } from "../Problem";
 
 interface Props {
   label: string;
@@ -36,10 +35,9 @@ export function TypedCode({ label, inputMode, read, onCode }: Props): ReactNode 
               autoCapitalize="characters"
               autoCorrect={false}
               enterKeyHint="go"
+              failure={submission.failure}
               onSubmitEditing={submission.submit}
-            >
-              <Problem>{submission.failure}</Problem>
-            </TextEntry>
+            />
           )}
         </form.AppField>
       </View>
