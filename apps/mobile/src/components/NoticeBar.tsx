@@ -50,8 +50,11 @@ export function NoticeBar(): ReactNode {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  // Undo goes below a text that needs the width.
   bar: {
     flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
     alignItems: "center",
     marginHorizontal: 12,
     marginBottom: 12,
@@ -60,7 +63,8 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.inverseSurface,
   },
   text: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: "50%",
     paddingLeft: SPACE,
     paddingRight: 8,
     paddingVertical: 14,
@@ -68,7 +72,6 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   button: {
     justifyContent: "center",
-    maxWidth: "50%",
     minHeight: TARGET,
     paddingHorizontal: 12,
     borderRadius: BADGE_RADIUS,

@@ -8,6 +8,7 @@ export const lists = bilingual({
     addBeer: "Add a beer",
     scanBottle: "Scan a bottle",
     addManually: "Add manually",
+    import: "Import or restore",
     search: "Search all lists",
     clearSearch: "Clear search",
     found_one: "{{count, number}} beer found",
@@ -34,6 +35,7 @@ export const lists = bilingual({
     addBeer: "Bier toevoegen",
     scanBottle: "Scan een fles",
     addManually: "Zelf invullen",
+    import: "Importeren",
     search: "Zoek in alle lijsten",
     clearSearch: "Zoekopdracht wissen",
     found_one: "{{count, number}} bier gevonden",
@@ -51,6 +53,6 @@ export const lists = bilingual({
     deleted_other: "{{count, number}} bieren verwijderd",
     noMatches: "Geen bieren gevonden",
     noMatchesAdvice: "Probeer een naam, brouwerij, stijl of streepjescode.",
-    addAsNew: "Toevoegen als nieuw bier",
+    addAsNew: "Dit bier toevoegen",
   },
 });

@@ -40,7 +40,7 @@ export function EmptyList({ list }: { list: ListName }): ReactNode {
       <ActionButton tone="quiet" label={t("lists.addManually")} onPress={goTo("/beers/new")} />
       <ActionButton
         tone="quiet"
-        label={t("importing.entry")}
+        label={t("lists.import")}
         onPress={() => router.navigate("/import")}
       />
     </Signpost>

@@ -6,7 +6,7 @@ import { CAMERA_COLORS, SPACE } from "@/styles/theme";
 export function Viewfinder({ hint, square }: { hint: string; square: boolean }): ReactNode {
   return (
     <View style={styles.layer}>
-      <View style={styles.shade} />
+      <View style={[styles.shade, styles.besideTorch]} />
       <View style={[styles.band, { height: square ? 250 : 170 }]}>
         <View style={styles.shade} />
         <View style={{ width: square ? 250 : 280 }} />
@@ -25,6 +25,7 @@ export function Viewfinder({ hint, square }: { hint: string; square: boolean }):
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: "none" },
   shade: { flexGrow: 1, backgroundColor: CAMERA_COLORS.shade },
+  besideTorch: { flexBasis: 72, flexShrink: 1 },
   band: { flexDirection: "row", flexShrink: 1, justifyContent: "center", zIndex: 1 },
   frame: {
     position: "absolute",
