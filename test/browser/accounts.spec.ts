@@ -55,9 +55,9 @@ test("a second account on the same device is asked, and warned of changes never 
 
   await page.goto("/sign-in?new=1");
   await app.enterCode(bram);
-  await app.tap("Remove it from this phone");
+  await app.tap("Erase it from this phone");
   await expect(app.heading("Lose 1 change?")).toBeVisible();
-  await app.tap("Remove anyway");
+  await app.tap("Erase collection");
   await expect(app.tab("Stock 0")).toBeVisible();
 });
 
@@ -86,7 +86,7 @@ test("check 12: a deleted account can't sign in, and the server holds nothing of
 
   await app.tap("Sign in");
   await app.enterCode(email);
-  await expect(app.heading("There is no account for this address.")).toBeVisible();
+  await expect(app.heading("No account yet")).toBeVisible();
   await app.page.goto("/");
   await expect(app.row("Vanishing Vintage")).toHaveAccessibleName(/6 bottles/);
 });

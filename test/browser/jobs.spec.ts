@@ -108,7 +108,7 @@ test("job: pick tonight's beer, seeing the fridge in 2 taps", async ({ app, page
     expect(await topOf("Westmalle")).toBeLessThan(await topOf("Taras Boulba")),
   ).toPass();
   await app.search("2021");
-  await expect(app.heading("Nothing here passes these filters")).toBeVisible();
+  await expect(app.heading("No beers match these filters")).toBeVisible();
   await app.tap("Clear filters");
   await expect(rowTitles(page)).toHaveText([/Orval/]);
 });

@@ -18,7 +18,7 @@ export const catalog = bilingual({
     ownBeerStays: "Your own beer stays as you saved it.",
     theirs: "In the catalog",
     mine: "Your version",
-    keepTheirs: "Keep the catalog's",
+    keepTheirs: "Keep the catalog's version",
     sendMine: "Submit mine",
   },
   nl: {

@@ -6,7 +6,7 @@ export const filters = bilingual({
     find: "Shelf, style or brewery",
     noneFound: "None of your shelves, styles or breweries has that name.",
     clear: "Clear filters",
-    nothing: "Nothing here passes these filters",
+    nothing: "No beers match these filters",
     showAll: "Show without filters",
     group: "Group",
     pricedIn: "Priced in {{currency}}",
@@ -30,7 +30,7 @@ export const filters = bilingual({
     find: "Plank, stijl, brouwerij",
     noneFound: "Je hebt geen plank, stijl of brouwerij die zo heet.",
     clear: "Filters wissen",
-    nothing: "Hier past niets bij deze filters",
+    nothing: "Geen bieren met deze filters",
     showAll: "Toon zonder filters",
     group: "Groep",
     pricedIn: "Prijs in {{currency}}",
@@ -64,7 +64,7 @@ export const sorting = bilingual({
   },
   nl: {
     title: "Sorteren op",
-    reverse: "Tik nog eens om om te keren",
+    reverse: "Tik opnieuw voor de omgekeerde volgorde",
     ascending: "Gesorteerd op {{field}}, oplopend",
     descending: "Gesorteerd op {{field}}, aflopend",
     by: {

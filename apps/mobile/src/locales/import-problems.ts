@@ -42,8 +42,8 @@ export const rowProblems = bilingual({
     garbled:
       "{{field}} ‘{{text}}’ bevat verminkte letters. Sla het bestand op als CSV UTF-8 of .xlsx om ze te behouden.",
     rounded_barcode:
-      "Barcode ‘{{text}}’ is door een spreadsheet afgerond en mist daardoor cijfers.",
-    wrong_barcode: "‘{{text}}’ is geen geldige barcode.",
+      "Streepjescode ‘{{text}}’ is door een spreadsheet afgerond en mist daardoor cijfers.",
+    wrong_barcode: "‘{{text}}’ is geen geldige streepjescode.",
     disagrees:
       "{{field}} ‘{{text}}’ wijkt af van een eerdere rij van dit bier. Het blijft ‘{{kept}}’.",
     no_unit:
@@ -51,7 +51,7 @@ export const rowProblems = bilingual({
     abv_fraction:
       "Alcohol ‘{{text}}’ lijkt een breuk. Hier en verderop wordt die met 100 vermenigvuldigd.",
     rating_scale:
-      "De scores lijken tot {{scale}} te lopen en worden omgerekend naar een schaal van 5.",
+      "De waarderingen lijken tot {{scale}} te lopen en worden omgerekend naar een schaal van 5.",
     day_order:
       "{{field}} ‘{{text}}’ kan met de dag of de maand beginnen. In deze kolom wordt de dag eerst gelezen.",
     no_name: "Deze rij heeft geen biernaam en wordt overgeslagen.",

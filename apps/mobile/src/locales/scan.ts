@@ -32,6 +32,6 @@ export const scan = bilingual({
       "Dat is niet gelukt. Open zelf de Instellingen van je telefoon en zoek Kratje op.",
     askAgain: "Vraag het opnieuw",
     broken: "De camera start niet",
-    brokenAdvice: "Misschien gebruikt een andere app hem. Je kunt de code ook hieronder typen.",
+    brokenAdvice: "Misschien is een andere app ermee bezig. Je kunt de code ook hieronder typen.",
   },
 });

@@ -9,7 +9,7 @@ export const sharing = bilingual({
       "People you let in see the beers in {{name}} and which list each is on. They never see your notes, your places or who you are.",
     invite: {
       title: "Invite code",
-      who: "For people with a Kratje account, under Groups, Join group.",
+      who: "Friends with an account enter it under Groups, Join group.",
       make: "Make an invite code",
       revokeQuestion: "Revoke this invite code?",
     },
@@ -43,8 +43,8 @@ export const sharing = bilingual({
       "Wie je toelaat, ziet de bieren in {{name}} en op welke lijst ze staan. Je notities, je plekken en wie je bent zien ze nooit.",
     invite: {
       title: "Uitnodigingscode",
-      who: "Voor mensen met een Kratje-account, bij Groepen, Code invoeren.",
-      make: "Maak een uitnodigingscode",
+      who: "Vrienden met een account vullen hem in bij Groepen, Code invoeren.",
+      make: "Maak een code",
       revokeQuestion: "Deze code intrekken?",
     },
     link: {
@@ -59,7 +59,7 @@ export const sharing = bilingual({
     copy: "Kopiëren",
     copied: "Gekopieerd",
     revoke: "Intrekken",
-    revokeEffect: "Hij werkt dan meteen voor niemand meer. Je kunt later een nieuwe maken.",
+    revokeEffect: "Niemand kan hem dan nog gebruiken. Je kunt later een nieuwe maken.",
     deleteQuestion: "Deze gedeelde groep verwijderen?",
     deleteAnyway: "Toch verwijderen",
     stillOpen:
@@ -74,7 +74,7 @@ export const sharing = bilingual({
 export const joining = bilingual({
   en: {
     title: "Join group",
-    how: "With a friend's invite code you can look at a group of theirs. They see nothing of you.",
+    how: "Enter a friend's invite code to see their group. They can't see you or your beers.",
     sharedGroup: "Shared group",
     sharedWithYou: "Shared with you",
     readOnly: "Read-only",
@@ -87,7 +87,7 @@ export const joining = bilingual({
   },
   nl: {
     title: "Code invoeren",
-    how: "Met een uitnodigingscode bekijk je een groep van iemand anders. Die ziet niets van jou.",
+    how: "Met een uitnodigingscode bekijk je een groep van iemand anders. Die ziet jou en je bieren niet.",
     sharedGroup: "Gedeelde groep",
     sharedWithYou: "Met jou gedeeld",
     readOnly: "Alleen bekijken",

@@ -20,23 +20,24 @@ export const signIn = bilingual({
     resendIn: "Send a new code in {{seconds}} s",
     resent: "A new code is on its way. The old one no longer works.",
     otherAddress: "Use another address",
+    noAccount: "No account yet",
     createQuestion: "Would you like to create one for {{email}}?",
     done: "Signed in as {{email}}",
     other: {
       title: "This phone holds another collection",
-      text: "It belongs to {{owner}}. Add it to {{email}}, or remove it from this phone?",
+      text: "It belongs to {{owner}}. Add it to {{email}}, or erase it from this phone?",
       ofDeleted:
-        "It is from your earlier account, which was deleted, so this may be the only copy. Add it to your new account, or remove it from this phone?",
-      removeQuestion: "Remove this collection?",
-      removeText:
-        "Signing in as {{owner}} brings it back, unless that account was deleted. Then it is gone for good.",
+        "It is from your earlier account, which was deleted, so this may be the only copy. Add it to your new account, or erase it from this phone?",
+      eraseQuestion: "Erase this phone's collection?",
+      eraseText:
+        "Signing in as {{owner}} brings it back. If that account was deleted, it is gone for good.",
       add: "Add it to this account",
-      remove: "Remove it from this phone",
+      erase: "Erase it from this phone",
       loseQuestion_one: "Lose {{count, number}} change?",
       loseQuestion_other: "Lose {{count, number}} changes?",
       loseText:
         "Not everything on this phone has reached the server. To keep it, sign in as {{owner}} first and let it sync.",
-      removeAnyway: "Remove anyway",
+      eraseNow: "Erase collection",
     },
   },
   nl: {
@@ -55,26 +56,27 @@ export const signIn = bilingual({
     paste: "Code plakken",
     pasteFailed: "Plakken is niet gelukt. Typ de code over.",
     resend: "Stuur een nieuwe code",
-    resendIn: "Nieuwe code kan over {{seconds}} s",
+    resendIn: "Opnieuw sturen over {{seconds}} s",
     resent: "Er is een nieuwe code onderweg. De oude werkt niet meer.",
     otherAddress: "Ander adres gebruiken",
+    noAccount: "Nog geen account",
     createQuestion: "Wil je er een maken voor {{email}}?",
     done: "Ingelogd als {{email}}",
     other: {
       title: "Op deze telefoon staat een andere collectie",
-      text: "Die is van {{owner}}. Wil je haar aan {{email}} toevoegen, of van deze telefoon halen?",
+      text: "Die is van {{owner}}. Wil je de collectie toevoegen aan {{email}}, of van deze telefoon wissen?",
       ofDeleted:
-        "Die is van je vorige account. Dat is verwijderd, dus dit kan de enige kopie zijn. Wil je haar aan je nieuwe account toevoegen, of van deze telefoon halen?",
-      removeQuestion: "Deze collectie weghalen?",
-      removeText:
-        "Inloggen als {{owner}} haalt haar terug, tenzij dat account is verwijderd. Dan is ze voorgoed weg.",
+        "Die is van je vorige account. Dat is verwijderd, dus dit kan de enige kopie zijn. Wil je de collectie toevoegen aan je nieuwe account, of van deze telefoon wissen?",
+      eraseQuestion: "Collectie op deze telefoon wissen?",
+      eraseText:
+        "Log je in als {{owner}}, dan komt alles terug. Is dat account verwijderd, dan is de collectie voorgoed weg.",
       add: "Aan dit account toevoegen",
-      remove: "Van deze telefoon halen",
+      erase: "Van deze telefoon wissen",
       loseQuestion_one: "{{count, number}} wijziging kwijtraken?",
       loseQuestion_other: "{{count, number}} wijzigingen kwijtraken?",
       loseText:
         "Niet alles op deze telefoon heeft de server bereikt. Wil je het houden, log dan eerst in als {{owner}} en laat de app synchroniseren.",
-      removeAnyway: "Toch weghalen",
+      eraseNow: "Collectie wissen",
     },
   },
 });

@@ -40,7 +40,7 @@ export const sync = bilingual({
     failed: "Synchroniseren is niet gelukt",
     offline: "Verbinding nodig",
     offlineAdvice: "De server is niet bereikbaar. Je lijsten blijven gewoon werken.",
-    last: "Voor het laatst op {{moment}}",
+    last: "Laatst bijgewerkt: {{moment}}",
     never: "Nog niet gesynchroniseerd",
     received_one: "{{count, number}} wijziging ontvangen",
     received_other: "{{count, number}} wijzigingen ontvangen",

@@ -71,7 +71,7 @@ test("a signed-out phone can be rid of its collection, after a question", async 
   await launchApp({ ...services, url: "/settings" });
   await tap("Erase this phone's collection");
   expect(shows("Lose 3 changes?")).toBe(true);
-  await tap("Remove anyway");
+  await tap("Erase collection");
   expect((await stored()).beers).toEqual([]);
 });
 

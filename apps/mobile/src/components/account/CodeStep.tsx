@@ -90,7 +90,7 @@ export function CodeStep({
       </ScrollBody>
       {question?.about === "new account" && (
         <QuestionSheet
-          title={t("errors.no_account")}
+          title={t("signIn.noAccount")}
           text={t("signIn.createQuestion", { email })}
           yes={t("signIn.signUp")}
           no={t("common.cancel")}

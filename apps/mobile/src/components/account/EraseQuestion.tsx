@@ -16,10 +16,10 @@ export function EraseQuestion({ owner, unpushed: count, ...answers }: Props): Re
   return (
     <QuestionSheet
       title={
-        count > 0 ? t("signIn.other.loseQuestion", { count }) : t("signIn.other.removeQuestion")
+        count > 0 ? t("signIn.other.loseQuestion", { count }) : t("signIn.other.eraseQuestion")
       }
-      text={t(count > 0 ? "signIn.other.loseText" : "signIn.other.removeText", { owner })}
-      yes={t("signIn.other.removeAnyway")}
+      text={t(count > 0 ? "signIn.other.loseText" : "signIn.other.eraseText", { owner })}
+      yes={t("signIn.other.eraseNow")}
       no={t("common.cancel")}
       danger
       {...answers}

@@ -45,7 +45,7 @@ export function OtherCollectionSheet({ email, other, onDecide, onClose }: Props)
           />
           <ActionButton
             tone="side"
-            label={t("signIn.other.remove")}
+            label={t("signIn.other.erase")}
             onPress={() => setWarning(true)}
           />
           <ActionButton tone="quiet" label={t("common.cancel")} onPress={onClose} />
