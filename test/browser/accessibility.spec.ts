@@ -1,26 +1,26 @@
-import { AxeBuilder } from "@axe-core/playwright";
-import { cutOffTexts, enlargeText } from "./support/cut-off";
+import { seriousViolations } from "./support/axe";
+import { cutOffTexts, enlargeText, splitWords } from "./support/cut-off";
 import { expect, test } from "./support/fixtures";
-import { tourApp } from "./support/tour";
+import { smallTargets } from "./support/small-targets";
+import { untilStill } from "./support/stillness";
+import * as tour from "./support/tour";
+import { startTour } from "./support/tour/guide";
 
 const SMALL = { width: 320, height: 640 };
+const CHECKS = {
+  axe: seriousViolations,
+  "cut off": cutOffTexts,
+  "split word": splitWords,
+  "small target": smallTargets,
+};
 
-async function seriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ["violations"] })
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .flatMap(({ id, nodes }) =>
-      nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)=".*?"/g, "")}`),
-    );
-}
+// Each stop leaves a picture, and a trace on top of that would double the time.
+test.use({ trace: "off", contextOptions: { reducedMotion: "reduce" } });
 
 for (const [title, language, textScale, options] of [
-  ["in English and light", "en", 1, { colorScheme: "light" }],
+  ["English, light", "en", 1, { colorScheme: "light" }],
   [
-    "in Dutch and dark, at 320 wide with large text",
+    "Dutch, dark, 320 wide, large text",
     "nl",
     1.3,
     { colorScheme: "dark", locale: "nl-NL", viewport: SMALL },
@@ -29,29 +29,27 @@ for (const [title, language, textScale, options] of [
   test.describe(() => {
     test.use(options);
 
-    test(`every screen passes axe and has nothing cut off, ${title}`, async ({
-      app,
-      page,
-      backend,
-      camera,
-    }, info) => {
-      test.setTimeout(600_000);
-      const findings = [];
-      let stops = 0;
-      async function look(name) {
-        if (textScale > 1) await enlargeText(page, textScale);
-        await page.screenshot({
-          path: info.outputPath(`${String(++stops).padStart(2, "0")}-${name}.png`),
-        });
-        const cutOff = (await cutOffTexts(page)).map((text) => `cut off: ${text}`);
-        findings.push(
-          ...[...cutOff, ...(await seriousViolations(page))].map(
-            (finding) => `${name}: ${finding}`,
-          ),
-        );
-      }
-      await tourApp({ app, backend, camera, language, look });
-      expect(findings).toEqual([]);
-    });
+    for (const [subject, walk] of Object.entries(tour)) {
+      test(`${subject} is accessible in ${title}`, async ({ page, camera, problems }, info) => {
+        test.slow();
+        const findings = [];
+        let stops = 0;
+
+        async function look(name, landmark) {
+          if (textScale > 1) await enlargeText(page, textScale).then(() => untilStill(page));
+          await landmark.evaluateAll(([shown]) => shown?.scrollIntoView({ block: "nearest" }));
+          await page.screenshot({
+            animations: "disabled",
+            path: info.outputPath(`${String(++stops).padStart(2, "0")}-${name}.png`),
+          });
+          for (const [kind, check] of Object.entries(CHECKS)) {
+            findings.push(...(await check(page)).map((found) => `${name}, ${kind}: ${found}`));
+          }
+        }
+
+        await walk(await startTour({ page, camera, problems }, language, look));
+        expect(findings).toEqual([]);
+      });
+    }
   });
 }

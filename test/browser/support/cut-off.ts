@@ -45,3 +45,22 @@ export function cutOffTexts(page: Page): Promise<string[]> {
       .filter(Boolean),
   );
 }
+
+/** The words that are too wide for their line and go on in the next. An address or a link may. */
+export function splitWords(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const split: string[] = [];
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    for (let text = texts.nextNode(); text; text = texts.nextNode()) {
+      if (text.parentElement?.closest("[aria-hidden=true]")) continue;
+      const words = (text.textContent ?? "").matchAll(/(?<!\S)\p{L}+\p{P}?(?!\S)/gu);
+      for (const { 0: word, index } of words) {
+        const letters = document.createRange();
+        letters.setStart(text, index);
+        letters.setEnd(text, index + word.length);
+        if (letters.getClientRects().length > 1) split.push(word);
+      }
+    }
+    return split;
+  });
+}

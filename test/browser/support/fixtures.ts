@@ -3,6 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { test as base, expect, type Page } from "@playwright/test";
 import { type RealBackend, startRealBackend } from "../../support/real-backend";
+import type { TestBackend } from "../../support/test-backend";
 import { chromiumOptions } from "./chromium";
 import { Collector } from "./collector";
 import { fakeCamera, type FakeCamera } from "./fake-camera";
@@ -14,6 +15,8 @@ interface TestFixtures {
   /** The same on another phone. All phones' cameras see the same picture. */
   openPhone(): Promise<Collector>;
   camera: FakeCamera;
+  /** Crashes and calls to other hosts. Any that are left in it at the end fail the test. */
+  problems: string[];
 }
 
 interface WorkerFixtures {
@@ -23,7 +26,7 @@ interface WorkerFixtures {
 
 const PROBLEMS = "uncaught errors and calls to other hosts";
 
-async function openApp(page: Page, backend: RealBackend): Promise<Collector> {
+export async function openApp(page: Page, backend: TestBackend): Promise<Collector> {
   await page.addInitScript((url) => {
     if (location.protocol === "http:") localStorage.setItem("kratje-api-url", url);
   }, backend.url);
@@ -51,11 +54,14 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: "worker" },
   ],
   launchOptions: [({ cameraVideo }, use) => use(chromiumOptions(cameraVideo)), { scope: "worker" }],
-  context: async ({ context }, use) => {
-    const problems = await watchProblems(context);
-    await use(context);
-    expect(problems, PROBLEMS).toEqual([]);
-  },
+  problems: [
+    async ({ context }, use) => {
+      const problems = await watchProblems(context);
+      await use(problems);
+      expect(problems, PROBLEMS).toEqual([]);
+    },
+    { auto: true },
+  ],
   app: async ({ page, backend }, use) => use(await openApp(page, backend)),
   openPhone: async ({ browser, backend }, use) => {
     const phones: { page: Page; problems: string[] }[] = [];
