@@ -87,7 +87,7 @@ export const errors = bilingual<Record<ErrorCode, string>>({
     cannot_undo_trade: "Een ruil kun je niet ongedaan maken.",
     same_spot: "Daar staan ze al. Kies een andere plek of plank.",
     database_too_new:
-      "Je collectie is opgeslagen met een nieuwere versie van Kratje. Er is niets gewist: werk de app bij om verder te gaan.",
+      "Die is opgeslagen met een nieuwere versie van Kratje. Er is niets gewist: werk de app bij om verder te gaan.",
     unreachable: "Verbinding nodig. De server is niet bereikbaar.",
   },
 });

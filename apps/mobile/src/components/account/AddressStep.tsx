@@ -9,6 +9,7 @@ import { checked, required } from "@/lib/forms/inputs";
 import { ActionButton } from "../ActionButton";
 import { Detail } from "../Detail";
 import { SubmitButton } from "../form/SubmitButton";
+import { useClearedNotice } from "../form/use-cleared-notice";
 import { useEntryForm } from "../form/use-entry-form";
 import { Intro } from "../Intro";
 import { Panel } from "../Panel";
@@ -28,6 +29,7 @@ export function AddressStep({
   const { account } = useOnline();
   const { language } = useFormats();
   const [signUp, setSignUp] = useState(initial.signUp);
+  useClearedNotice();
   const { form, submission } = useEntryForm({
     initial: { email: initial.email },
     schema: z.object({

@@ -8,6 +8,7 @@ import { useServerQuery } from "@/hooks/use-server-query";
 import { checked, required } from "@/lib/forms/inputs";
 import { goBack } from "@/lib/go-back";
 import { SubmitButton } from "../form/SubmitButton";
+import { useClearedNotice } from "../form/use-cleared-notice";
 import { useEntryForm } from "../form/use-entry-form";
 import { Intro } from "../Intro";
 import { Panel, RowPanel } from "../Panel";
@@ -24,6 +25,7 @@ export function DeleteAccountForm(): ReactNode {
   const navigation = useNavigation();
   const health = useServerQuery(checkHealth);
   const [erase, setErase] = useState(false);
+  useClearedNotice();
 
   async function remove(): Promise<void> {
     // What stays on this phone should be all of the collection, but a failing sync can't bar the way out.

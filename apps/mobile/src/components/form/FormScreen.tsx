@@ -1,11 +1,11 @@
-import { type PropsWithChildren, type ReactNode, useEffect } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useNotify } from "@/contexts/notice-context";
 import { Problem } from "../Problem";
 import { Screen } from "../Screen";
 import { ScrollBody } from "../ScrollBody";
 import { LeaveGuard } from "./LeaveGuard";
 import { SubmitButton } from "./SubmitButton";
+import { useClearedNotice } from "./use-cleared-notice";
 import type { Submission } from "./use-entry-form";
 
 interface Props extends PropsWithChildren {
@@ -16,9 +16,7 @@ interface Props extends PropsWithChildren {
 /** A screen with Save above the keyboard, which asks before it lets typed text go. */
 export function FormScreen({ title, submission, children }: Props): ReactNode {
   const { t } = useTranslation();
-  // A notice from the previous screen would lie over the fields.
-  const notify = useNotify();
-  useEffect(() => notify(null), [notify]);
+  useClearedNotice();
 
   return (
     <Screen
