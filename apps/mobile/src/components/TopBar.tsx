@@ -16,14 +16,14 @@ export function TopBar({ title, actions, back }: Props): ReactNode {
   return (
     <View style={styles.bar}>
       {back && <IconAction icon="arrow-left" label={t("common.back")} onPress={goBack} />}
-      <View style={[styles.title, !back && styles.first]}>
+      <View style={back ? styles.title : styles.tabTitle}>
         {title ? (
           <Text variant="titleLarge" role="heading" numberOfLines={2}>
             {title}
           </Text>
         ) : null}
       </View>
-      {actions}
+      <View style={[styles.actions, !back && styles.yielding]}>{actions}</View>
     </View>
   );
 }
@@ -31,5 +31,8 @@ export function TopBar({ title, actions, back }: Props): ReactNode {
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", alignItems: "center", minHeight: 58, padding: 4 },
   title: { flex: 1, paddingHorizontal: 4 },
-  first: { paddingLeft: 12 },
+  // A tab's name is one word, so it is the button beside it that wraps.
+  tabTitle: { flexGrow: 1, paddingLeft: 12 },
+  actions: { flexDirection: "row" },
+  yielding: { flexShrink: 1 },
 });
