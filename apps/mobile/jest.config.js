@@ -8,6 +8,7 @@ const NEED_BABEL = [
   "@sentry",
   "@shopify/flash-list",
   "color",
+  "hucre",
   "immer",
   "react-redux",
   "standard-navigation",
@@ -19,6 +20,7 @@ function project(platform) {
     roots: ["<rootDir>/src"],
     testMatch: ["**/__tests__/**/*.test.ts?(x)"],
     setupFiles: ["<rootDir>/src/__tests__/support/native-modules.ts"],
+    transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [
       `/node_modules/(?!${NEED_BABEL.join("|")})`,
       // Babel can't transform its own parts.

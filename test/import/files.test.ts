@@ -46,8 +46,9 @@ it.each(
       "zolder, 2027",
     ),
     "JSON records": JSON.stringify(Papa.parse(CELLAR_SHEET.trim(), { header: true }).data),
-    "formatted cells on a later sheet": workbook({
+    "formatted cells on a later sheet, behind a chart": workbook({
       About: [["Kept since 2015"]],
+      "Bottles a year": "chart",
       Beers: [
         ["Name", "Brewery", "ABV", "Size (cl)", "Year", "Qty", "Price", "Best before", "Place"],
         [
@@ -115,6 +116,12 @@ it.each([
   ["no_name_column", "a table of something else", "x,y\n1,2\n"],
 ])("refuses as %s: %s", async (code, _, content) => {
   await expect(preview(content)).rejects.toMatchObject({ code });
+});
+
+it("reads a wide workbook that has an empty cell on its very last row", async () => {
+  const rows = [["name", ...Array(25).fill("")], ["Pils"]];
+  rows[1_048_575] = [""];
+  expect((await preview(workbook({ Beers: rows }))).beers).toMatchObject([{ name: "Pils" }]);
 });
 
 it("names the row of a quote that would swallow the rest", async () => {

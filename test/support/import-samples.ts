@@ -42,22 +42,28 @@ function cellXml(cell: Cell, address: string): string {
 
 function sheetXml(rows: Cell[][]): string {
   const rowXml = (cells: Cell[], index: number): string =>
-    `<row r="${index + 1}">${cells.map((cell, at) => cellXml(cell, `${"ABCDEFGHIJ"[at]}${index + 1}`)).join("")}</row>`;
+    `<row r="${index + 1}">${cells.map((cell, at) => cellXml(cell, `${String.fromCharCode(65 + at)}${index + 1}`)).join("")}</row>`;
   return `<worksheet><sheetData>${rows.map(rowXml).join("")}</sheetData></worksheet>`;
 }
 
+const RELATION = "http://schemas.openxmlformats.org/officeDocument/2006/relationships";
+
 /** An .xlsx with these sheets, by their names. */
-export function workbook(sheets: Record<string, Cell[][]>): Uint8Array {
-  const names = Object.keys(sheets);
-  const each = (xml: (name: string, at: number) => string): string => names.map(xml).join("");
-  const type = "http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet";
+export function workbook(sheets: Record<string, Cell[][] | "chart">): Uint8Array {
+  const tabs = Object.entries(sheets).map(([name, rows], at) => {
+    const [kind, xml] =
+      rows === "chart" ? ["chartsheet", "<chartsheet/>"] : ["worksheet", sheetXml(rows)];
+    return { name, kind, xml, id: at + 1, path: `${kind}s/${at}.xml` };
+  });
+  const relation = (id: number, kind: string, path: string): string =>
+    `<Relationship Id="r${id}" Type="${RELATION}/${kind}" Target="${path}"/>`;
   const parts = {
-    "xl/workbook.xml": `<workbook><sheets>${each((name, at) => `<sheet name="${name}" sheetId="${at + 1}" r:id="r${at}"/>`)}</sheets></workbook>`,
-    "xl/_rels/workbook.xml.rels": `<Relationships>${each((_, at) => `<Relationship Id="r${at}" Type="${type}" Target="worksheets/${at}.xml"/>`)}</Relationships>`,
+    "[Content_Types].xml": "<Types/>",
+    "_rels/.rels": `<Relationships>${relation(0, "officeDocument", "xl/workbook.xml")}</Relationships>`,
+    "xl/workbook.xml": `<workbook><sheets>${tabs.map(({ name, id }) => `<sheet name="${name}" sheetId="${id}" r:id="r${id}"/>`).join("")}</sheets></workbook>`,
+    "xl/_rels/workbook.xml.rels": `<Relationships>${relation(0, "styles", "styles.xml")}${tabs.map(({ id, kind, path }) => relation(id, kind, path)).join("")}</Relationships>`,
     "xl/styles.xml": `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="0.0%"/><numFmt numFmtId="165" formatCode="0.0&quot;%&quot;"/></numFmts><cellXfs>${[0, 164, 14, 165].map((id) => `<xf numFmtId="${id}"/>`).join("")}</cellXfs></styleSheet>`,
-    ...Object.fromEntries(
-      Object.values(sheets).map((rows, at) => [`xl/worksheets/${at}.xml`, sheetXml(rows)]),
-    ),
+    ...Object.fromEntries(tabs.map(({ path, xml }) => [`xl/${path}`, xml])),
   };
   return zipSync(
     Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)])),

@@ -20,3 +20,6 @@ const { Buffer } = globalThis;
 globalThis.Buffer = undefined;
 jest.requireActual("@exodus/bytes/encoding-lite.js");
 globalThis.Buffer = Buffer;
+
+// Node has one and a phone doesn't, so there a workbook is inflated in JavaScript.
+globalThis.DecompressionStream = undefined;

@@ -1,63 +1,69 @@
 import { LIMITS } from "@kratje/schemas";
-import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from "fflate";
-import readXlsxFile from "read-excel-file/universal";
-import { giveWay } from "../pace";
+import { type UnzipFileInfo, unzipSync } from "fflate";
+import { readXlsx } from "hucre/xlsx";
+import { forEachPaced } from "../pace";
 import { FileRefusal } from "../problems";
-import { markPercentCells, percentStyles } from "./percent-cells";
 import type { Sheet } from "./sheet";
+import { cellText } from "./workbook-cell";
 
-const isXml = ({ name }: { name: string }): boolean => /\.(xml|rels)$/.test(name);
+type Worksheet = Awaited<ReturnType<typeof readXlsx>>["sheets"][number];
 
-/** From the archive's index alone. fflate never unpacks more than the index says. */
-function unpackedSize(bytes: Uint8Array): number {
-  let total = 0;
+const DEFLATE_BEST_RATIO = 1032;
+const MOST_ROWS = 250_000;
+// Not the whole sheet: one formatted cell on its last row would make a grid of millions.
+const RANGE = `A1:XFD${2 * MOST_ROWS}`;
+
+/** From the archive's index alone. */
+function partsOf(bytes: Uint8Array): UnzipFileInfo[] {
+  const parts: UnzipFileInfo[] = [];
   unzipSync(bytes, {
     filter(part) {
-      if (isXml(part)) total += Math.max(part.size, part.originalSize);
+      parts.push(part);
       return false;
     },
   });
-  return total;
-}
-
-function unpack(bytes: Uint8Array): Unzipped {
-  if (unpackedSize(bytes) > LIMITS.fileBytes) throw new FileRefusal("too_large");
-  const parts = unzipSync(bytes, { filter: isXml });
-  if (!parts["xl/workbook.xml"]) throw new FileRefusal("not_a_table");
-
-  const styles = percentStyles(strFromU8(parts["xl/styles.xml"] ?? new Uint8Array()));
-  for (const [path, xml] of Object.entries(parts)) {
-    if (styles.size > 0 && path.startsWith("xl/worksheets/"))
-      parts[path] = strToU8(markPercentCells(strFromU8(xml), styles));
-  }
   return parts;
 }
 
-/** With the 15 digits that a spreadsheet shows, so that 8.300000000000001 is 8.3 again. */
-function numberAsShown(stored: string): string {
-  const sign = stored.endsWith("%") ? "%" : "";
-  return Number((parseFloat(stored) * (sign ? 100 : 1)).toPrecision(15)) + sign;
+/** hucre holds a part to the size that the index gives, unless that is 0. */
+function mostUnpacked({ size, originalSize }: UnzipFileInfo): number {
+  return originalSize === 0 ? size * DEFLATE_BEST_RATIO : Math.max(size, originalSize);
 }
 
-function cellText(cell: unknown): string {
-  if (!(cell instanceof Date)) return String(cell ?? "");
-  // A workbook's times have no zone. The library hands them over as if they were UTC.
-  const toTheSecond = new Date(Math.round(cell.getTime() / 1000) * 1000);
-  return Number.isNaN(toTheSecond.getTime()) ? "#####" : toTheSecond.toISOString().slice(0, 19);
+/** hucre takes a chart on a tab of its own for a missing sheet, and only its error says which. */
+async function worksheetsIn(
+  bytes: Uint8Array,
+  chartCount: number,
+  charts: string[] = [],
+): Promise<Worksheet[]> {
+  const sheets = ({ name }: { name: string }): boolean => !charts.includes(name);
+  try {
+    return (await readXlsx(bytes, { sheets, range: RANGE, readStyles: true })).sheets;
+  } catch (error) {
+    const chart = /missing worksheet file for sheet "(.*)"/.exec(String(error))?.[1];
+    if (!chart || charts.length === chartCount) throw error;
+    return worksheetsIn(bytes, chartCount, [...charts, chart]);
+  }
+}
+
+async function sheetOf({ name, rows, cells }: Worksheet): Promise<Sheet> {
+  if (rows.length > MOST_ROWS) throw new FileRefusal("too_large");
+  const sheet: Sheet = { name, rows: [] };
+  await forEachPaced(rows, (values, row) => {
+    const formatAt = (column: number) => cells?.get(`${row},${column}`)?.style?.numFmt;
+    sheet.rows.push(values.map((value, column) => cellText(value, formatAt(column))));
+  });
+  return sheet;
 }
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    const parts = unpack(bytes);
-    await giveWay();
-    // The library inflates a large part in a Worker, which Hermes lacks. So it gets them inflated.
-    const inflated = zipSync(parts, { level: 0 });
-    await giveWay();
-    const sheets = await readXlsxFile(inflated, { parseNumber: numberAsShown });
-    return sheets.map(({ sheet, data }) => ({
-      name: sheet,
-      rows: data.map((cells) => cells.map(cellText)),
-    }));
+    const parts = partsOf(bytes);
+    if (!parts.some(({ name }) => name === "xl/workbook.xml")) throw new FileRefusal("not_a_table");
+    const size = parts.reduce((total, part) => total + mostUnpacked(part), 0);
+    if (size > LIMITS.fileBytes) throw new FileRefusal("too_large");
+    const charts = parts.filter(({ name }) => /^xl\/chartsheets\/[^/]+\.xml$/.test(name));
+    return await Promise.all((await worksheetsIn(bytes, charts.length)).map(sheetOf));
   } catch (error) {
     throw error instanceof FileRefusal ? error : new FileRefusal("damaged");
   }
