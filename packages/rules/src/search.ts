@@ -91,10 +91,7 @@ function withBarcodeMatches<T extends Searchable>(
   return [...new Set([...found, ...rowsHolding(rows, term)])];
 }
 
-/**
- * The rows that hold every word of the query, in any order and any field, best name match first.
- * Hand in a new array after each change, since its vocabulary is kept by the array's identity.
- */
+/** The rows that hold every word of the query, in any order and any field, best name match first. */
 export function searchBeers<T extends Searchable>(
   rows: readonly T[],
   query: string,

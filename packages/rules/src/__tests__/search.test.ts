@@ -64,6 +64,9 @@ describe("search", () => {
     ["roshfort 8", ["Rochefort 8"]],
     ["siera nevda", ["Torpedo"]],
     ["stbernardus", ["Abt 12"]],
+    ["barleywine", ["Nøgne Ø #100"]],
+    ["torepdo", ["Torpedo"]],
+    ["topredo", ["Torpedo"]],
   ])("forgives %s", (query, names) => {
     expect(search(query)).toEqual({ names, corrected: true });
   });
@@ -95,6 +98,12 @@ describe("search", () => {
 
   it("puts the likeliest spelling first", () => {
     expect(search("duvle", [row("Dulle Teve"), row("Duvel")]).names[0]).toBe("Duvel");
+  });
+
+  it("takes no spellings from notes", () => {
+    const rows = [{ name: "Iris", searchText: searchText(["Iris"], ["grapefruit"]) }];
+    expect(search("grapefruit", rows).names).toEqual(["Iris"]);
+    expect(search("grapefrut", rows).names).toEqual([]);
   });
 
   it("knows the words of a beer that was just added", () => {

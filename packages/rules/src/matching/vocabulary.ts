@@ -1,23 +1,30 @@
+import { NOTES_MARK } from "./word-line";
+
 export interface Searchable {
   searchText: string;
 }
 
-const vocabularies = new WeakMap<readonly Searchable[], string[]>();
+/** Gives the distinct words that hold one of these pieces. After a space, a piece must start its word. */
+export type Vocabulary = (pieces: readonly string[]) => string[];
 
-function distinctWords(rows: readonly Searchable[]): string[] {
-  // Breweries and styles repeat, so dropping equal lines first leaves far fewer words to hash.
-  const texts = rows.map((row) => row.searchText);
-  const lines = new Set(texts.join("").split("\n"));
-  // The lines of barcodes and notes start with a mark instead.
-  const labelLines = Array.from(lines).filter((line) => line[0] === " ");
-  const words = new Set(labelLines.join(" ").split(" "));
-  // Numbers sort before every letter.
-  return Array.from(words).filter((word) => word >= "a");
+function addWordsHolding(text: string, piece: string, words: Set<string>): void {
+  for (let at = text.indexOf(piece); at >= 0; at = text.indexOf(piece, at + 1)) {
+    const space = text.indexOf(" ", at + 1);
+    const lineEnd = text.indexOf("\n", at);
+    const end = space >= 0 && space < lineEnd ? space : lineEnd;
+    const word = text.slice(text.lastIndexOf(" ", at) + 1, end);
+    if (words.has(word)) continue;
+    if (text[text.lastIndexOf("\n", at) + 1] === NOTES_MARK) at = lineEnd;
+    else words.add(word);
+  }
 }
 
-/** The distinct words of these rows, without numbers. Built when the first typo needs it. */
-export function vocabularyOf(rows: readonly Searchable[]): readonly string[] {
-  const vocabulary = vocabularies.get(rows) ?? distinctWords(rows);
-  vocabularies.set(rows, vocabulary);
-  return vocabulary;
+// Finding a few pieces in the whole text costs far less than splitting it into words.
+export function vocabularyOf(rows: readonly Searchable[]): Vocabulary {
+  const text = rows.map((row) => row.searchText).join("");
+  return (pieces) => {
+    const words = new Set<string>();
+    for (const piece of pieces) addWordsHolding(text, piece, words);
+    return [...words];
+  };
 }
