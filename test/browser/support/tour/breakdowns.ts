@@ -19,7 +19,7 @@ export async function breakdowns(guide: Guide): Promise<void> {
   );
   await stop("not-read", t("common.notRead"));
   await tap(t("groups.new"));
-  await app.fill({ [t("groups.name")]: "Proefavond" });
+  await app.fill({ [t("groups.name")]: "Winter" });
   await tap(t("common.save"));
   await peek("not-saved", t("common.notSaved"));
   await stop("discard-over-sheet", t("form.discardText"));

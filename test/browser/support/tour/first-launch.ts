@@ -28,7 +28,7 @@ export async function firstLaunch({ app, page, camera, t, tap, stop }: Guide): P
   await stop("first-groups", t("groups.none"));
   await tap(t("groups.createFirst"), t("common.save"));
   await stop("group-name-missing", t("form.nameMissing"));
-  await app.fill({ [t("groups.name")]: "Proefavond" });
+  await app.fill({ [t("groups.name")]: "Winter" });
   await tap(t("common.save"));
   await stop("empty-group", t("groups.empty"));
   await tap(t("groups.addBeers"));
