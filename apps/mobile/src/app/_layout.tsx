@@ -1,11 +1,12 @@
 import { type ErrorBoundaryProps, Stack } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { CellarOpener } from "@/components/startup/CellarOpener";
 import { CrashScreen } from "@/components/startup/CrashScreen";
 import { Surroundings } from "@/components/startup/Surroundings";
 import { AccountProvider } from "@/contexts/account-context";
 import { NoticeProvider } from "@/contexts/notice-context";
 import { OverlayProvider } from "@/contexts/overlay-context";
+import { markNavigatorReady } from "@/lib/navigator-ready";
 
 /** Puts the lists behind any screen that a link opens. */
 export const unstable_settings = { anchor: "(tabs)" };
@@ -18,6 +19,11 @@ export function ErrorBoundary(props: ErrorBoundaryProps): ReactNode {
   );
 }
 
+function Screens(): ReactNode {
+  useEffect(() => markNavigatorReady(), []);
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
+
 export default function KratjeLayout(): ReactNode {
   return (
     <Surroundings>
@@ -25,7 +31,7 @@ export default function KratjeLayout(): ReactNode {
         <NoticeProvider>
           <AccountProvider>
             <OverlayProvider>
-              <Stack screenOptions={{ headerShown: false }} />
+              <Screens />
             </OverlayProvider>
           </AccountProvider>
         </NoticeProvider>
