@@ -1,14 +1,12 @@
-import { type ReactNode, useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+import type { ReactNode } from "react";
 import { Text } from "react-native-paper";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useKratjeTheme } from "@/styles/themed";
 
 /** Says what is wrong, to screen readers too, or shows nothing. */
 export function Problem({ children }: { children?: string | null }): ReactNode {
   const { colors } = useKratjeTheme();
-  useEffect(() => {
-    if (children) AccessibilityInfo.announceForAccessibility(children);
-  }, [children]);
+  useAnnouncement(children);
 
   if (!children) return null;
   return (

@@ -5,6 +5,7 @@ import { accept } from "@kratje/client/trades/trading";
 import { TestDevice } from "@kratje/test/support/test-device";
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { AccessibilityInfo } from "react-native";
 import { choose, field, fill, pause, shows, tap } from "../support/gestures";
 import { launchApp } from "../support/launch-app";
 import { signedInPhone } from "../support/online-phone";
@@ -48,6 +49,9 @@ test("an offer counts down, sees the acceptance within two seconds, and buzzes w
   const code = screen.getByText(/^\w{4}-\w{4}-\w{4}$/).props.children;
   await accept(bram, await bram.account.session().call(getTrade(code)), []);
   await pause(2000);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/accepted/i),
+  );
   await tap("Confirm");
   expect(shows("Done")).toBe(true);
   expect(haptics.success).toHaveBeenCalledTimes(1);
@@ -60,7 +64,10 @@ test("an invite is copied and shared, and its link opens the group", async () =>
   await cellar.write((edit) => addToGroup(edit, id, [beerId]));
   const { clipboard, shareText } = await launchApp({ ...services, url: `/groups/${id}/share` });
   await pause();
-  await tap("Make an invite code", "Copy", "Share");
+  // iOS never answers if the user picks a target and then cancels.
+  shareText.mockReturnValue(new Promise(() => undefined));
+  await tap("Make an invite code", "Share", "Copy", "Share");
+  expect(shareText).toHaveBeenCalledTimes(2);
   const [message] = shareText.mock.lastCall;
   expect(message).toContain(clipboard.write.mock.lastCall[0]);
 

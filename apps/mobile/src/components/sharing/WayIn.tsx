@@ -26,7 +26,10 @@ export function WayIn({ kind, value, message, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { clipboard, shareText } = useServices();
   const notify = useNotify();
-  const { run, busy } = useAttempt({ asNotice: true, faultText: t("sharing.failed") });
+  const reporting = { asNotice: true, faultText: t("sharing.failed") };
+  const { run, busy } = useAttempt(reporting);
+  // On iOS a share never ends if the user picks a target and then cancels it.
+  const sharing = useAttempt({ ...reporting, overlapping: true });
   const [revoking, setRevoking] = useState(false);
   const copy = (text: string) =>
     run(() => clipboard.write(text).then(() => notify({ text: t("sharing.copied") })));
@@ -51,7 +54,7 @@ export function WayIn({ kind, value, message, onChange }: Props): ReactNode {
             <ActionButton
               grow
               label={t("sharing.share")}
-              onPress={() => run(() => shareText(message))}
+              onPress={() => sharing.run(() => shareText(message))}
             />
             <ActionButton grow tone="side" label={t("sharing.copy")} onPress={() => copy(value)} />
             <ActionButton

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useSecondsLeft } from "@/hooks/use-seconds-left";
 import { useKratjeTheme } from "@/styles/themed";
 import { Badge } from "../Badge";
@@ -30,6 +31,7 @@ interface Props extends PropsWithChildren {
 }
 
 export function TradeStatus({ title, advice, trade, children }: Props): ReactNode {
+  useAnnouncement(title);
   return (
     <Panel>
       <View style={styles.middle}>
