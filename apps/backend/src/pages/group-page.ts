@@ -1,5 +1,6 @@
 import { groupBy, inChunks } from "@kratje/rules/arrays";
 import { totalBottles } from "@kratje/rules/counts";
+import { dotted } from "@kratje/rules/display/dotted";
 import { appLink } from "@kratje/rules/share-codes";
 import type { SharedBatch } from "@kratje/rules/shared-view";
 import type { Language, ListName, SharedBeer, SharedView } from "@kratje/schemas";
@@ -12,16 +13,13 @@ import { type Wording, wordingIn } from "./wording";
 const ROWS_GO_HERE = "<!--rows-->";
 const ROWS_PER_PART = 200;
 
-const inOneLine = (...parts: (string | number | false | null)[]): string =>
-  parts.filter(Boolean).join(" · ");
-
 /** As in the app, only Stock has a total. */
 const bottlesOf = (beers: readonly SharedBeer[]): number =>
   totalBottles(beers.flatMap(({ list, batches = [] }) => (list === "stock" ? batches : [])));
 
 function tally(beers: readonly SharedBeer[], say: Wording): string {
   const bottles = bottlesOf(beers);
-  return inOneLine(
+  return dotted(
     say.counted(beers.length, say.beers),
     bottles > 0 && say.counted(bottles, say.bottles),
   );
@@ -30,13 +28,13 @@ function tally(beers: readonly SharedBeer[], say: Wording): string {
 function batchLine(batch: SharedBatch, say: Wording): Markup {
   const { count, size_ml, year, price_cents, currency } = batch;
   const price = price_cents !== null && `${say.money(price_cents, currency)} ${say.perBottle}`;
-  const line = inOneLine(`${say.number(count)} × ${say.size(size_ml)}`, year, price);
+  const line = dotted(`${say.number(count)} × ${say.size(size_ml)}`, year, price);
   return html`<p class="batch">${line}</p>`;
 }
 
 function beerRow(beer: SharedBeer, say: Wording): Markup {
   const { name, brewery, style, abv, batches = [] } = beer;
-  const details = [brewery, inOneLine(style, abv !== null && say.abv(abv))].filter(Boolean);
+  const details = [brewery, dotted(style, abv !== null && say.abv(abv))].filter(Boolean);
   const bottles = bottlesOf([beer]);
   return html`<li class="beer">
     <div class="${clsx({ counted: bottles > 0 })}">

@@ -1,23 +1,20 @@
-/** The colours and shapes are those of LOOK.md. */
-export const STYLES = `
-:root {
-  color-scheme: light dark;
-  --green: #1E5B45; --on-green: #FFFFFF;
-  --background: #F8F9F6; --surface: #FFFFFF; --variant: #EDF1EC;
-  --text: #1A1C1A; --muted: #49524B; --divider: #D9DFD9;
+import { DARK, LIGHT, type Palette } from "@kratje/rules/display/palette";
+
+function variables(selector: string, colors: Record<string, string>): string {
+  const declared = Object.entries(colors).map(([name, color]) => `--${name}: ${color}`);
+  return `${selector} { ${declared.join("; ")} }`;
 }
-.stock { --accent: #E69500; --ink: #7A4B00; --tint: #FFF3DA }
-.wish { --accent: #2F7BD9; --ink: #14508F; --tint: #E3EFFC }
-.done { --accent: #7C8489; --ink: #474E53; --tint: #ECEEF0 }
+
+function paletteRules({ lists, ...general }: Palette): string {
+  const ofLists = Object.entries(lists).map(([list, colors]) => variables(`.${list}`, colors));
+  return [variables(":root", general), ...ofLists].join("\n");
+}
+
+export const STYLES = `
+:root { color-scheme: light dark }
+${paletteRules(LIGHT)}
 @media (prefers-color-scheme: dark) {
-  :root {
-    --green: #8CD4B3; --on-green: #003826;
-    --background: #171A18; --surface: #202422; --variant: #2D332F;
-    --text: #E2E4E0; --muted: #BFC8C0; --divider: #3C433E;
-  }
-  .stock { --accent: #F2A922; --ink: #FFC65C; --tint: #3A2B0C }
-  .wish { --accent: #5C9DF0; --ink: #9CC8FF; --tint: #142B45 }
-  .done { --accent: #949CA2; --ink: #C5CBD0; --tint: #2B2F32 }
+${paletteRules(DARK)}
 }
 
 * { box-sizing: border-box; margin: 0; padding: 0 }
@@ -31,7 +28,7 @@ p { color: var(--muted) }
 a { display: inline-flex; align-items: center; min-height: 44px; text-decoration: none }
 a:hover { text-decoration: underline }
 a:active { opacity: .8 }
-a:focus-visible { outline: 2px solid var(--green); outline-offset: 2px }
+a:focus-visible { outline: 2px solid var(--primary); outline-offset: 2px }
 footer { padding: 32px 0; color: var(--muted); font-size: .8125rem; text-align: center }
 
 .masthead, .heading, .list header {
@@ -40,17 +37,17 @@ footer { padding: 32px 0; color: var(--muted); font-size: .8125rem; text-align: 
 .masthead { padding: 12px 0 }
 .brand { display: flex; align-items: center; gap: 10px; font-size: 1.125rem; font-weight: 700 }
 .language { padding: 0 8px; color: var(--muted); font-size: .875rem }
-.language.chosen { color: var(--green); font-weight: 700 }
+.language.chosen { color: var(--primary); font-weight: 700 }
 
 .heading { gap: 16px; padding: 12px 0 8px }
 .heading h1 { margin: 2px 0 4px; font-size: clamp(1.75rem, 5vw, 2.5rem); line-height: 1.15 }
 .eyebrow {
-  color: var(--green); font-size: .75rem; font-weight: 700;
+  color: var(--primary); font-size: .75rem; font-weight: 700;
   letter-spacing: .06em; text-transform: uppercase;
 }
 .button {
   padding: 0 20px; border-radius: 22px;
-  background: var(--green); color: var(--on-green); font-size: .875rem; font-weight: 600;
+  background: var(--primary); color: var(--onPrimary); font-size: .875rem; font-weight: 600;
 }
 
 .card {

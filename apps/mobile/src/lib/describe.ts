@@ -1,6 +1,6 @@
+import { dotted } from "@kratje/rules/display/dotted";
 import type { Batch, Label, Place } from "@kratje/schemas";
 import type { TFunction } from "i18next";
-import { dotted } from "./dotted";
 import type { Formats } from "./formats";
 
 export function styleAndAbv({ style, abv }: Label, formats: Formats): string {

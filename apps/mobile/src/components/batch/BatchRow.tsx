@@ -1,4 +1,5 @@
 import { deleteBatches } from "@kratje/client/edits/batches";
+import { dotted } from "@kratje/rules/display/dotted";
 import type { Batch, Beer } from "@kratje/schemas";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
@@ -6,7 +7,6 @@ import { useTranslation } from "react-i18next";
 import { useFormats } from "@/contexts/language-context";
 import { useUndoable } from "@/hooks/use-undoable";
 import { bestBefore, placeAndShelf, priceOf, sizeAndYear } from "@/lib/describe";
-import { dotted } from "@/lib/dotted";
 import { TAKE_OUT_ICON } from "@/styles/icons";
 import { BottleBadge } from "../beer/BottleBadge";
 import { MenuButton } from "../MenuButton";

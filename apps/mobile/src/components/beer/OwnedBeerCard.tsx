@@ -1,4 +1,5 @@
 import { totalBottles } from "@kratje/rules/counts";
+import { dotted } from "@kratje/rules/display/dotted";
 import type { Beer } from "@kratje/schemas";
 import type { Href } from "expo-router";
 import { type ReactNode, useState } from "react";
@@ -6,7 +7,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon, Text } from "react-native-paper";
 import { useBeer } from "@/hooks/use-collection";
-import { dotted } from "@/lib/dotted";
 import { LIST_ICONS } from "@/styles/icons";
 import { CARD_RADIUS } from "@/styles/theme";
 import { useKratjeTheme } from "@/styles/themed";

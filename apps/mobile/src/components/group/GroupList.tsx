@@ -1,7 +1,7 @@
+import { dotted } from "@kratje/rules/display/dotted";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useGroups } from "@/hooks/use-collection";
-import { dotted } from "@/lib/dotted";
 import { useKratjeSelector } from "@/store";
 import { ActionButton } from "../ActionButton";
 import { LinkRow } from "../LinkRow";

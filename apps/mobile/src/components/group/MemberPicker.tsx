@@ -1,11 +1,11 @@
 import type { GroupInFull } from "@kratje/client/queries/groups";
+import { dotted } from "@kratje/rules/display/dotted";
 import { router } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useBeerSearch } from "@/hooks/use-beer-search";
 import { useMembership } from "@/hooks/use-membership";
-import { dotted } from "@/lib/dotted";
 import { goBack } from "@/lib/go-back";
 import { BOTTLE_ICON } from "@/styles/icons";
 import { ActionButton } from "../ActionButton";

@@ -1,8 +1,8 @@
 import type { TrayLine } from "@kratje/client/haul/tray";
+import { dotted } from "@kratje/rules/display/dotted";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "@/contexts/language-context";
-import { dotted } from "@/lib/dotted";
 import { BottleBadge } from "../beer/BottleBadge";
 import { useCatalogEntry } from "../catalog/use-catalog-entry";
 import { Row, type RowProps } from "../Row";

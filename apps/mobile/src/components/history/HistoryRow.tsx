@@ -1,10 +1,10 @@
 import type { HistoryLine } from "@kratje/client/queries/history";
+import { dotted } from "@kratje/rules/display/dotted";
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "@/contexts/language-context";
 import { sizeAndSpot } from "@/lib/describe";
-import { dotted } from "@/lib/dotted";
 import { IconAction } from "../IconAction";
 import { Row } from "../Row";
 import { describeLine } from "./describe-line";

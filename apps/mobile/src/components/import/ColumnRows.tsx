@@ -1,3 +1,4 @@
+import { dotted } from "@kratje/rules/display/dotted";
 import { type ColumnSample, sampleColumns } from "@kratje/rules/import/column-samples";
 import { type Field, FIELDS } from "@kratje/rules/import/fields";
 import { assignColumn } from "@kratje/rules/import/headers";
@@ -6,7 +7,6 @@ import type { Table } from "@kratje/rules/import/open-file";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Icon } from "react-native-paper";
-import { dotted } from "@/lib/dotted";
 import { useKratjeTheme } from "@/styles/themed";
 import { Badge } from "../Badge";
 import { Detail } from "../Detail";

@@ -1,11 +1,11 @@
 import { groupBy } from "@kratje/rules/arrays";
+import { dotted } from "@kratje/rules/display/dotted";
 import { type ImportPlan, tally } from "@kratje/rules/import/import-plan";
 import type { ImportProblem } from "@kratje/rules/import/problems";
 import { LISTS } from "@kratje/schemas";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "@/contexts/language-context";
-import { dotted } from "@/lib/dotted";
 import { Row } from "../Row";
 import { SwitchRow } from "../SwitchRow";
 import { amountsLine } from "./amounts";

@@ -1,9 +1,9 @@
+import { dotted } from "@kratje/rules/display/dotted";
 import { type PlannedBeer, tally } from "@kratje/rules/import/import-plan";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "@/contexts/language-context";
 import { breweryAndStyle, placeAndShelf, priceOf, sizeAndYear } from "@/lib/describe";
-import { dotted } from "@/lib/dotted";
 import { ListChip } from "../beer/ListChip";
 import { Row } from "../Row";
 import { amountsLine } from "./amounts";

@@ -1,5 +1,5 @@
+import { dotted } from "@kratje/rules/display/dotted";
 import type { TFunction } from "i18next";
-import { dotted } from "@/lib/dotted";
 
 type Amounts = Partial<Record<"beers" | "batches" | "bottles" | "tastings" | "groups", number>>;
 

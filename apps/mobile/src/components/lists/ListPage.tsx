@@ -1,9 +1,9 @@
+import { dotted } from "@kratje/rules/display/dotted";
 import type { ListedBeer } from "@kratje/rules/listing";
 import type { ListName } from "@kratje/schemas";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { dotted } from "@/lib/dotted";
 import { useKratjeSelector } from "@/store";
 import type { BeerList } from "@/store/listing";
 import { useKratjeTheme } from "@/styles/themed";

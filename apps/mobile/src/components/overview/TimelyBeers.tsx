@@ -1,5 +1,6 @@
 import { compareText } from "@kratje/rules/arrays";
 import { totalBottles } from "@kratje/rules/counts";
+import { dotted } from "@kratje/rules/display/dotted";
 import type { ListedBeer } from "@kratje/rules/listing";
 import type { Overview } from "@kratje/rules/overview";
 import { usualOrder } from "@kratje/rules/sorting";
@@ -9,7 +10,6 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "@/contexts/language-context";
-import { dotted } from "@/lib/dotted";
 import { useKratjeTheme } from "@/styles/themed";
 import { ActionButton } from "../ActionButton";
 import { Badge } from "../Badge";

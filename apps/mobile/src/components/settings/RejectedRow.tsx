@@ -1,9 +1,9 @@
 import { readRejected } from "@kratje/client/queries/rejections";
+import { dotted } from "@kratje/rules/display/dotted";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCellarQuery } from "@/hooks/use-cellar-query";
-import { dotted } from "@/lib/dotted";
 import { Chevron } from "../Chevron";
 import { MenuSheet } from "../MenuSheet";
 import { Row } from "../Row";

@@ -1,12 +1,12 @@
 import { beerIdentity } from "@kratje/rules/beer-identity";
 import { totalBottles } from "@kratje/rules/counts";
+import { dotted } from "@kratje/rules/display/dotted";
 import type { SharedBeer } from "@kratje/schemas";
 import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormats } from "@/contexts/language-context";
 import { priceOf, sizeAndYear, styleAndAbv } from "@/lib/describe";
-import { dotted } from "@/lib/dotted";
 import { useKratjeSelector } from "@/store";
 import { selectBeers } from "@/store/listing";
 import { LIST_ICONS } from "@/styles/icons";

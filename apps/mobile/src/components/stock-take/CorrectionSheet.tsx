@@ -1,10 +1,10 @@
+import { dotted } from "@kratje/rules/display/dotted";
 import { countField, LIMITS } from "@kratje/schemas";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { useFormats } from "@/contexts/language-context";
 import { sizeAndYear } from "@/lib/describe";
-import { dotted } from "@/lib/dotted";
 import { asWhole, required } from "@/lib/forms/inputs";
 import { FormSheet } from "../form/FormSheet";
 import { useEntryForm } from "../form/use-entry-form";

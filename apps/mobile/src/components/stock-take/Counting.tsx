@@ -1,12 +1,12 @@
 import type { CountedSpot } from "@kratje/client/cellar/device-state";
 import { endStockTake, readTallies, tally } from "@kratje/client/stock-take/stock-take";
+import { dotted } from "@kratje/rules/display/dotted";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCellar } from "@/contexts/cellar-context";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useCellarQuery } from "@/hooks/use-cellar-query";
 import { placeAndShelf } from "@/lib/describe";
-import { dotted } from "@/lib/dotted";
 import { ActionButton } from "../ActionButton";
 import { IconAction } from "../IconAction";
 import { Progress } from "../Progress";

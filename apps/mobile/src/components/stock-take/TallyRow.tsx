@@ -1,8 +1,8 @@
+import { dotted } from "@kratje/rules/display/dotted";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "@/contexts/language-context";
 import { sizeAndYear } from "@/lib/describe";
-import { dotted } from "@/lib/dotted";
 import { BottleBadge } from "../beer/BottleBadge";
 import { IconAction } from "../IconAction";
 import { Row } from "../Row";
