@@ -1,3 +1,5 @@
+import type { Sharing } from "@kratje/schemas";
+
 /** Without 0, O, 1 and I, which get mistaken for each other. */
 export const CODE_SYMBOLS = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ";
 
@@ -23,4 +25,8 @@ const APP_PATHS = { invite: "join", trade: "trades", link: "g" } as const;
 /** The link that opens a code or a public link's slug in the app. */
 export function appLink(kind: keyof typeof APP_PATHS, key: string): string {
   return `kratje://${APP_PATHS[kind]}/${key}`;
+}
+
+export function isShared({ invite_code, public_slug }: Sharing): boolean {
+  return invite_code !== null || public_slug !== null;
 }

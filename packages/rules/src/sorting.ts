@@ -4,11 +4,15 @@ import { spellingKey } from "./spelling-key";
 
 type Key = string | number | null;
 
-function earliest(keys: Key[]): Key {
+function earliest<T extends string | number>(keys: (T | null)[]): T | null {
   return keys.reduce(
     (least, key) => (key !== null && (least === null || key < least) ? key : least),
     null,
   );
+}
+
+export function firstBestBefore({ batches }: ListedBeer): string | null {
+  return earliest(batches.map((batch) => batch.best_before));
 }
 
 const KEYS = {
@@ -17,7 +21,7 @@ const KEYS = {
   abv: (beer) => beer.abv,
   count: (beer) => totalBottles(beer.batches),
   year: (beer) => earliest(beer.batches.map((batch) => batch.year)),
-  best_before: (beer) => earliest(beer.batches.map((batch) => batch.best_before)),
+  best_before: firstBestBefore,
   rating: (beer) => beer.rating,
   added: (beer) => beer.created_at,
 } satisfies Record<string, (beer: ListedBeer) => Key>;

@@ -2,18 +2,22 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, Text } from "react-native-paper";
 import { BADGE_RADIUS } from "@/styles/theme";
+import { useKratjeTheme } from "@/styles/themed";
 
 interface Props {
   text: string;
   /** What a screen reader says, where the icon carries part of the meaning. */
   spoken?: string;
   icon?: string;
-  ink: string;
-  ground: string;
+  /** The app's green, unless given. */
+  ink?: string;
+  ground?: string;
   large?: boolean;
 }
 
-export function Badge({ text, spoken = text, icon, ink, ground, large }: Props): ReactNode {
+export function Badge({ text, spoken = text, icon, large, ...look }: Props): ReactNode {
+  const { colors } = useKratjeTheme();
+  const { ink = colors.onPrimaryContainer, ground = colors.primaryContainer } = look;
   return (
     <View
       accessible

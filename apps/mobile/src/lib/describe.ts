@@ -1,4 +1,5 @@
 import { dotted } from "@kratje/rules/display/dotted";
+import type { SharedBatch } from "@kratje/rules/shared-view";
 import type { Batch, Label, Place } from "@kratje/schemas";
 import type { TFunction } from "i18next";
 import type { Formats } from "./formats";
@@ -24,6 +25,11 @@ export function priceOf(
 
 export function sizeAndYear(batch: Pick<Batch, "size_ml" | "year">, formats: Formats): string {
   return dotted(formats.size(batch.size_ml), batch.year);
+}
+
+export function amountAndPrice(batch: SharedBatch, formats: Formats): string {
+  const amount = `${formats.number(batch.count)} × ${sizeAndYear(batch, formats)}`;
+  return dotted(amount, priceOf(batch, formats));
 }
 
 export function placeAndShelf(

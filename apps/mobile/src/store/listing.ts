@@ -1,9 +1,8 @@
 import type { ListingChange } from "@kratje/client/cellar/settle";
 import type { ListTotal } from "@kratje/client/queries/listing";
 import { idsOf } from "@kratje/rules/arrays";
-import { totalBottles } from "@kratje/rules/counts";
 import { compareListed, type ListedBeer } from "@kratje/rules/listing";
-import type { ListName, Place } from "@kratje/schemas";
+import type { Place } from "@kratje/schemas";
 import {
   createSelector,
   createSlice,
@@ -17,12 +16,6 @@ interface ListingState {
   beers: ListedBeer[];
   /** SQLite's totals, which stand in until all the beers have been read. */
   openingTotals: ListTotal[] | null;
-}
-
-export interface BeerList {
-  rows: ListedBeer[];
-  beers: number;
-  bottles: number;
 }
 
 const initialState: ListingState = { beers: [], openingTotals: [] };
@@ -41,21 +34,6 @@ function merged(beers: ListedBeer[], { listed, unlisted }: ListingChange): Liste
     result.push(beer);
   }
   return next ? result.concat(next, arriving.reverse()) : result;
-}
-
-export function splitByList(
-  beers: ListedBeer[],
-  openingTotals: ListTotal[] | null,
-): Record<ListName, BeerList> {
-  const empty = (): BeerList => ({ rows: [], beers: 0, bottles: 0 });
-  const lists = { stock: empty(), wish: empty(), done: empty() };
-  for (const beer of beers) {
-    const list = lists[beer.list];
-    list.beers = list.rows.push(beer);
-    list.bottles += totalBottles(beer.batches);
-  }
-  for (const { list, ...total } of openingTotals ?? []) Object.assign(lists[list], total);
-  return lists;
 }
 
 export const listingSlice = createSlice({

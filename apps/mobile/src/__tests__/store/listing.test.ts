@@ -1,14 +1,9 @@
 import "@kratje/test/support/seed-property-tests";
 import { LISTS } from "@kratje/schemas";
 import fc from "fast-check";
+import { splitByList } from "@/components/lists/split-by-list";
 import { makeStore } from "@/store";
-import {
-  listingChanged,
-  listingCompleted,
-  listingOpened,
-  selectBeers,
-  splitByList,
-} from "@/store/listing";
+import { listingChanged, listingCompleted, listingOpened, selectBeers } from "@/store/listing";
 
 // Few ids and names, so that changes often hit a listed beer and names often tie.
 const id = fc.constantFrom(..."abcdefghijkl");

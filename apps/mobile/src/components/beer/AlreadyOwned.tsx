@@ -1,6 +1,4 @@
-import { lookupKeys, typedBarcodeKey } from "@kratje/rules/barcodes";
-import { beerIdentity } from "@kratje/rules/beer-identity";
-import { sortKey, tidyText } from "@kratje/rules/text";
+import { doublesOf } from "@kratje/rules/own-beers";
 import type { Beer } from "@kratje/schemas";
 import type { Href } from "expo-router";
 import { type ReactNode, useMemo } from "react";
@@ -20,19 +18,10 @@ interface Props {
 /** Shows the user's own beers with the form's barcode, or its name and brewery, to prevent a double. */
 export function AlreadyOwned({ texts: { barcode, name, brewery }, onLeave }: Props): ReactNode {
   const beers = useKratjeSelector(selectBeers);
-  const owned = useMemo(() => {
-    const reading = typedBarcodeKey(barcode);
-    const keys = new Set<string | null>("key" in reading ? lookupKeys(reading.key) : []);
-    const nameKey = sortKey(tidyText(name));
-    const identity = beerIdentity({ name, brewery });
-    return beers
-      .filter(
-        (beer) =>
-          keys.has(beer.barcode) || (beer.sort_key === nameKey && beerIdentity(beer) === identity),
-      )
-      .sort((a, b) => b.bottles - a.bottles)
-      .slice(0, MOST_SHOWN);
-  }, [beers, barcode, name, brewery]);
+  const owned = useMemo(
+    () => doublesOf({ barcode, name, brewery }, beers).slice(0, MOST_SHOWN),
+    [beers, barcode, name, brewery],
+  );
 
   return owned.map(({ id }) => <OwnedBeerCard key={id} id={id} onLeave={onLeave} />);
 }

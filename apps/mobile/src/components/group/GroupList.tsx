@@ -1,4 +1,5 @@
 import { dotted } from "@kratje/rules/display/dotted";
+import { isShared } from "@kratje/rules/share-codes";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useGroups } from "@/hooks/use-collection";
@@ -16,15 +17,12 @@ export function GroupList({ onCreate }: { onCreate(): void }): ReactNode {
   const joinedGroups = useKratjeSelector((state) => state.device.joinedGroups);
   if (!groups.isSuccess) return <Unread query={groups} />;
 
-  const own = groups.data.map(({ id, name, beers, invite_code, public_slug }) => ({
+  const own = groups.data.map(({ id, name, beers, ...sharing }) => ({
     id: `/groups/${id}`,
     icon: "folder-outline",
     title: name,
     details: [
-      dotted(
-        t("common.beers", { count: beers }),
-        (invite_code ?? public_slug) && t("sharing.shared"),
-      ),
+      dotted(t("common.beers", { count: beers }), isShared(sharing) && t("sharing.shared")),
     ],
   }));
   const joined = joinedGroups.map(({ kind, key, name }) => ({

@@ -1,4 +1,5 @@
 import { deleteGroup, renameGroup } from "@kratje/client/edits/groups";
+import { isShared } from "@kratje/rules/share-codes";
 import type { Group } from "@kratje/schemas";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
@@ -40,7 +41,7 @@ export function GroupMenu({ group }: { group: Group }): ReactNode {
             title: t("groups.delete"),
             details: [t("groups.beersStay")],
             tone: "danger",
-            onPress: (group.invite_code ?? group.public_slug) ? () => setDeleting(true) : remove,
+            onPress: isShared(group) ? () => setDeleting(true) : remove,
           },
         ]}
       />

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useListSegments } from "@/hooks/use-list-segments";
 import { usePlaceSegments } from "@/hooks/use-place-segments";
-import { CurrencyButton } from "../form/CurrencyEntry";
+import { CurrencyButton } from "../form/CurrencyButton";
 import { Panel } from "../Panel";
 import { Pill, Pills } from "../Pill";
 import { Section } from "../Section";

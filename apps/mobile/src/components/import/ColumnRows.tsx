@@ -7,7 +7,6 @@ import type { Table } from "@kratje/rules/import/open-file";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Icon } from "react-native-paper";
-import { useKratjeTheme } from "@/styles/themed";
 import { Badge } from "../Badge";
 import { Detail } from "../Detail";
 import { RowPanel } from "../Panel";
@@ -27,7 +26,6 @@ interface Props {
 
 export function ColumnRows({ found, layout, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useKratjeTheme();
   const [unfolded, setUnfolded] = useState(layout.columns.name === undefined);
   const [asked, setAsked] = useState<ColumnSample | null>(null);
   const columns = sampleColumns({ sheet: found.sheet, layout });
@@ -71,11 +69,7 @@ export function ColumnRows({ found, layout, onChange }: Props): ReactNode {
               onPress={() => setAsked(column)}
             >
               {column.field ? (
-                <Badge
-                  text={t(`importing.fields.${column.field}`)}
-                  ink={colors.onPrimaryContainer}
-                  ground={colors.primaryContainer}
-                />
+                <Badge text={t(`importing.fields.${column.field}`)} />
               ) : (
                 <Detail>{t("importing.unused")}</Detail>
               )}

@@ -3,7 +3,7 @@ import { type PlannedBeer, tally } from "@kratje/rules/import/import-plan";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "@/contexts/language-context";
-import { breweryAndStyle, placeAndShelf, priceOf, sizeAndYear } from "@/lib/describe";
+import { amountAndPrice, breweryAndStyle, placeAndShelf } from "@/lib/describe";
 import { ListChip } from "../beer/ListChip";
 import { Row } from "../Row";
 import { amountsLine } from "./amounts";
@@ -19,11 +19,7 @@ export function PlannedRow({ beer, note }: { beer: PlannedBeer; note?: string | 
     batches > BATCHES_SPELLED_OUT
       ? [amountsLine({ batches, bottles }, t)]
       : beer.batches.map(({ details }) =>
-          dotted(
-            `${formats.number(details.count)} × ${sizeAndYear(details, formats)}`,
-            priceOf(details, formats),
-            placeAndShelf(details, t),
-          ),
+          dotted(amountAndPrice(details, formats), placeAndShelf(details, t)),
         );
 
   return (

@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import { useFormats } from "@/contexts/language-context";
 import { TAB_ROLE } from "@/lib/tab-role";
-import type { BeerList } from "@/store/listing";
 import { useKratjeTheme } from "@/styles/themed";
+import type { BeerList } from "./split-by-list";
 
 interface Props {
   lists: Record<ListName, BeerList>;

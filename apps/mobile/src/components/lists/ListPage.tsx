@@ -5,12 +5,12 @@ import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useKratjeSelector } from "@/store";
-import type { BeerList } from "@/store/listing";
 import { useKratjeTheme } from "@/styles/themed";
 import { RowList } from "../RowList";
 import { EmptyList } from "./EmptyList";
 import { ListRow } from "./ListRow";
 import { ListStrip } from "./ListStrip";
+import type { BeerList } from "./split-by-list";
 
 const renderBeer = (beer: ListedBeer): ReactElement => <ListRow beer={beer} />;
 

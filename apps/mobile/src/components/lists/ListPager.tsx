@@ -5,10 +5,10 @@ import { useDispatch } from "react-redux";
 import { useServices } from "@/contexts/services-context";
 import { useSettled } from "@/hooks/use-settled";
 import { useKratjeSelector } from "@/store";
-import { splitByList } from "@/store/listing";
 import { viewChanged } from "@/store/view";
 import { ListHeaders } from "./ListHeaders";
 import { ListPage } from "./ListPage";
+import { splitByList } from "./split-by-list";
 import { useRefinement } from "./use-refinement";
 
 const FOLLOW_MS = 150;

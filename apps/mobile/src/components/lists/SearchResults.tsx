@@ -8,10 +8,10 @@ import { useKratjeSelector } from "@/store";
 import { useKratjeTheme } from "@/styles/themed";
 import { ActionButton } from "../ActionButton";
 import { RowList } from "../RowList";
-import { NothingPasses } from "./EmptyList";
 import { ListRow } from "./ListRow";
 import { ListStrip } from "./ListStrip";
 import { NoMatches } from "./NoMatches";
+import { NothingPasses } from "./NothingPasses";
 import { useRefinement } from "./use-refinement";
 
 const renderBeer = (beer: ListedBeer): ReactElement => <ListRow beer={beer} withList />;

@@ -1,9 +1,8 @@
-import { compareText } from "@kratje/rules/arrays";
 import { totalBottles } from "@kratje/rules/counts";
 import { dotted } from "@kratje/rules/display/dotted";
 import type { ListedBeer } from "@kratje/rules/listing";
 import type { Overview } from "@kratje/rules/overview";
-import { usualOrder } from "@kratje/rules/sorting";
+import { firstBestBefore, usualOrder } from "@kratje/rules/sorting";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { parseISO } from "date-fns/parseISO";
 import { router } from "expo-router";
@@ -25,7 +24,7 @@ function DueBadge({ beer, today }: { beer: ListedBeer; today: string }): ReactNo
   const { t } = useTranslation();
   const { colors } = useKratjeTheme();
   const formats = useFormats();
-  const [due = today] = beer.batches.flatMap((batch) => batch.best_before ?? []).sort(compareText);
+  const due = firstBestBefore(beer) ?? today;
   const count = differenceInCalendarDays(parseISO(due), parseISO(today));
   const text =
     count < 0
@@ -37,7 +36,7 @@ function DueBadge({ beer, today }: { beer: ListedBeer; today: string }): ReactNo
   return count <= URGENT_DAYS ? (
     <Badge text={text} ink={colors.onErrorContainer} ground={colors.errorContainer} />
   ) : (
-    <Badge text={text} ink={colors.onPrimaryContainer} ground={colors.primaryContainer} />
+    <Badge text={text} />
   );
 }
 

@@ -1,12 +1,12 @@
-import { beerIdentity } from "@kratje/rules/beer-identity";
 import { totalBottles } from "@kratje/rules/counts";
 import { dotted } from "@kratje/rules/display/dotted";
+import { wishTest } from "@kratje/rules/own-beers";
 import type { SharedBeer } from "@kratje/schemas";
 import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormats } from "@/contexts/language-context";
-import { priceOf, sizeAndYear, styleAndAbv } from "@/lib/describe";
+import { amountAndPrice, styleAndAbv } from "@/lib/describe";
 import { useKratjeSelector } from "@/store";
 import { selectBeers } from "@/store/listing";
 import { LIST_ICONS } from "@/styles/icons";
@@ -25,9 +25,7 @@ function SharedRow({ beer, wished }: { beer: SharedBeer; wished: boolean }): Rea
   const formats = useFormats();
   const { wish } = useKratjeTheme().lists;
   const { batches } = beer;
-  const amounts = (batches ?? []).map((batch) =>
-    dotted(`${batch.count} × ${sizeAndYear(batch, formats)}`, priceOf(batch, formats)),
-  );
+  const amounts = (batches ?? []).map((batch) => amountAndPrice(batch, formats));
 
   return (
     <View style={wished && { backgroundColor: wish.page }}>
@@ -58,10 +56,7 @@ export function SharedBeers({ beers }: { beers: SharedBeer[] }): ReactNode {
   const { t } = useTranslation();
   const own = useKratjeSelector(selectBeers);
   const rows = useMemo(() => {
-    const wanted = new Set(own.filter(({ list }) => list === "wish").map(beerIdentity));
-    // A wish jotted down without its brewery matches by name alone.
-    const isWanted = (beer: SharedBeer): boolean =>
-      [beer, { ...beer, brewery: null }].some((label) => wanted.has(beerIdentity(label)));
+    const isWanted = wishTest(own);
     return beers.map((beer, index) => ({ id: String(index), beer, wished: isWanted(beer) }));
   }, [beers, own]);
   const count = rows.filter(({ wished }) => wished).length;

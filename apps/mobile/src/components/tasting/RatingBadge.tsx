@@ -1,12 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "@/contexts/language-context";
-import { useKratjeTheme } from "@/styles/themed";
 import { Badge } from "../Badge";
 
 export function RatingBadge({ rating }: { rating: number | null }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useKratjeTheme();
   const formats = useFormats();
   if (rating === null) return null;
 
@@ -16,8 +14,6 @@ export function RatingBadge({ rating }: { rating: number | null }): ReactNode {
       icon="star"
       text={formats.number(rounded)}
       spoken={t("tasting.outOfFive", { rating: rounded })}
-      ink={colors.onPrimaryContainer}
-      ground={colors.primaryContainer}
     />
   );
 }

@@ -5,23 +5,14 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useSecondsLeft } from "@/hooks/use-seconds-left";
-import { useKratjeTheme } from "@/styles/themed";
 import { Badge } from "../Badge";
 import { Panel } from "../Panel";
 
 function Countdown({ until }: { until: string }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useKratjeTheme();
   const seconds = useSecondsLeft(Date.parse(until));
   const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
-  return (
-    <Badge
-      icon="timer-outline"
-      text={t("trade.timeLeft", { time })}
-      ink={colors.onPrimaryContainer}
-      ground={colors.primaryContainer}
-    />
-  );
+  return <Badge icon="timer-outline" text={t("trade.timeLeft", { time })} />;
 }
 
 interface Props extends PropsWithChildren {
