@@ -1,7 +1,7 @@
 import { barcodeSpellings, typedBarcodeKey } from "./barcodes";
 import { otherSpellings } from "./matching/spelling";
 import { rankByName, rowsHolding, type Term } from "./matching/terms";
-import { type Searchable, vocabularyOf } from "./matching/vocabulary";
+import { type Searchable, type Vocabulary, vocabularyOf } from "./matching/vocabulary";
 import { NOTES_MARK, rememberedWordLine, wordLine } from "./matching/word-line";
 import { foldedWords } from "./text";
 
@@ -45,7 +45,7 @@ function exactTerm(word: string): Term {
 function guessesFor<T extends Searchable>(
   word: string,
   rows: readonly T[],
-  vocabulary: readonly string[],
+  vocabulary: Vocabulary,
 ): { piece: string; holders: T[] }[] {
   return otherSpellings(word, vocabulary)
     .map((spelling) => ` ${spelling}`)
