@@ -51,7 +51,7 @@ it("any collection's CSV comes back with the same beers, batches and groups, onc
     const expected = beersBatchesAndGroups(original);
     fc.pre(expected.length > 0);
     for (let round = 0; round < 2; round++) {
-      await importInto(fresh, exportCsv(original, language));
+      await importInto(fresh, await exportCsv(original, language));
       expect(beersBatchesAndGroups(await stored(fresh))).toEqual(expected);
     }
   });
@@ -65,7 +65,7 @@ it("reads its CSV the same after Excel has saved it", async () => {
     { name: "Crème", abv: 6.5, barcode: "0083783000085" },
     { price_cents: 350, currency: "EUR", best_before: "2038-10-26" },
   );
-  const csv = exportCsv(await stored(cellar), "nl");
+  const csv = await exportCsv(await stored(cellar), "nl");
   const saved = csv
     .slice(1)
     .replace("2038-10-26", "26-10-2038")

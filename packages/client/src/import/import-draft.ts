@@ -7,7 +7,7 @@ import {
   type PlannedBeer,
   tally,
 } from "@kratje/rules/import/import-plan";
-import { forEachPaced } from "@kratje/rules/import/pace";
+import { forEachPaced } from "@kratje/rules/pace";
 import type { Batch, Beer, Tasting } from "@kratje/schemas";
 import type { Edit } from "../cellar/edit";
 import { deleteBatches } from "../edits/batches";

@@ -60,8 +60,8 @@ const COLLECTION = collectionOf({
   ],
 });
 
-function readCsv(collection, language = "en") {
-  const { data, errors } = Papa.parse(exportCsv(collection, language), {
+async function readCsv(collection, language = "en") {
+  const { data, errors } = Papa.parse(await exportCsv(collection, language), {
     header: true,
     skipEmptyLines: true,
     newline: "\r\n",
@@ -71,8 +71,9 @@ function readCsv(collection, language = "en") {
   return data;
 }
 
-const notesCell = (notes, language) =>
-  readCsv(collectionOf({ beers: [{ id: id(1), name: "Beer", notes }] }), language)[0].beer_notes;
+const notesCell = async (notes, language) =>
+  (await readCsv(collectionOf({ beers: [{ id: id(1), name: "Beer", notes }] }), language))[0]
+    .beer_notes;
 
 describe("the JSON export", () => {
   it("holds every record, deleted ones too", () => {
@@ -87,8 +88,8 @@ describe("the JSON export", () => {
 });
 
 describe("the CSV export", () => {
-  it("has a row for what shows, for the history and for the groups", () => {
-    expect(readCsv(COLLECTION)).toMatchObject([
+  it("has a row for what shows, for the history and for the groups", async () => {
+    expect(await readCsv(COLLECTION)).toMatchObject([
       { record: "batch", name: "Cuvée", count: "4", beer_id: id(2), batch_id: id(11) },
       { record: "batch", name: "Cuvée", count: "0", price: "12.50" },
       { record: "batch", name: "Refilled elsewhere", count: "3" },
@@ -101,19 +102,19 @@ describe("the CSV export", () => {
     ]);
   });
 
-  it("holds no share codes", () => {
-    expect(exportCsv(COLLECTION, "en")).not.toMatch(/secret/i);
+  it("holds no share codes", async () => {
+    expect(await exportCsv(COLLECTION, "en")).not.toMatch(/secret/i);
   });
 
-  it("is a byte order mark and a header when the collection is empty", () => {
-    expect(exportCsv(collectionOf({}), "nl")).toMatch(/^\ufeffrecord;name;[a-z_;]+_id\r\n$/);
+  it("is a byte order mark and a header when the collection is empty", async () => {
+    expect(await exportCsv(collectionOf({}), "nl")).toMatch(/^\ufeffrecord;name;[a-z_;]+_id\r\n$/);
   });
 
   it.each([
     ["en", { abv: "6.5", price: "0.05" }],
     ["nl", { abv: "6,5", price: "0,05" }],
-  ])("writes numbers for %s, and barcodes as text", (language, numbers) => {
-    expect(readCsv(COLLECTION, language)[0]).toMatchObject({
+  ])("writes numbers for %s, and barcodes as text", async (language, numbers) => {
+    expect((await readCsv(COLLECTION, language))[0]).toMatchObject({
       ...numbers,
       barcode: "'0083783000085",
     });
@@ -130,24 +131,24 @@ describe("the CSV export", () => {
     "'=1",
     "007",
     "1/2",
-  ])("keeps %j as text", (text) => {
-    expect(notesCell(text)).toBe(`'${text}`);
+  ])("keeps %j as text", async (text) => {
+    expect(await notesCell(text)).toBe(`'${text}`);
   });
 
-  it.each(["1664", "'t IJ", "3 Fonteinen", "E=mc²"])("leaves %j alone", (text) => {
-    expect(notesCell(text)).toBe(text);
+  it.each(["1664", "'t IJ", "3 Fonteinen", "E=mc²"])("leaves %j alone", async (text) => {
+    expect(await notesCell(text)).toBe(text);
   });
 
-  it.each(["96385074", "0083783000085"])("gives barcode %s back", (barcode) => {
-    const [row] = readCsv(collectionOf({ beers: [{ id: id(1), name: "Beer", barcode }] }));
+  it.each(["96385074", "0083783000085"])("gives barcode %s back", async (barcode) => {
+    const [row] = await readCsv(collectionOf({ beers: [{ id: id(1), name: "Beer", barcode }] }));
     expect(unguardText(row.barcode)).toBe(barcode);
   });
 
-  it("guards any text in a way that can be undone", () => {
+  it("guards any text in a way that can be undone", async () => {
     const text = fc.string({ unit: fc.constantFrom(..."=+-@'\",;\r\n\t 01é🍺") });
-    fc.assert(
-      fc.property(text, fc.constantFrom("en", "nl"), (notes, language) => {
-        const cell = notesCell(notes, language);
+    await fc.assert(
+      fc.asyncProperty(text, fc.constantFrom("en", "nl"), async (notes, language) => {
+        const cell = await notesCell(notes, language);
         expect(cell).not.toMatch(/^\s*[=+\-@]/);
         expect(unguardText(cell)).toBe(notes);
       }),

@@ -1,6 +1,8 @@
 import type { Collection, Language } from "@kratje/schemas";
 import Papa from "papaparse";
-import { type ColumnKind, CSV_COLUMNS, type CsvColumn } from "./csv-columns";
+import { inChunks } from "../arrays";
+import { forEachPaced } from "../pace";
+import { type ColumnKind, CSV_COLUMNS, type CsvColumn, type CsvRow } from "./csv-columns";
 import { csvRows } from "./csv-rows";
 import { guardText } from "./csv-text";
 
@@ -13,6 +15,7 @@ const DIALECTS: Record<Language, { delimiter: string; decimalMark: string }> = {
 // Without it Excel reads UTF-8 as Windows-1252.
 const BYTE_ORDER_MARK = "\ufeff";
 const NEWLINE = "\r\n";
+const ROWS_PER_PART = 10;
 
 // Import dialogs tend to split on all of these at once.
 const ANY_DELIMITER = /[,;\t]/;
@@ -35,19 +38,23 @@ function writeCell(value: string, kind: ColumnKind, decimalMark: string): string
 }
 
 /** The collection as one table for a spreadsheet. docs/export.md describes it. */
-export function exportCsv(collection: Collection, language: Language): string {
+export async function exportCsv(collection: Collection, language: Language): Promise<string> {
   const { delimiter, decimalMark } = DIALECTS[language];
   const header = Object.keys(CSV_COLUMNS) as CsvColumn[];
-  const rows = csvRows(collection).map((row) =>
+  const cellsOf = (row: CsvRow): (string | null)[] =>
     header.map((column) => {
       const value = row[column];
       return value == null ? null : writeCell(String(value), CSV_COLUMNS[column], decimalMark);
-    }),
-  );
-  const table = Papa.unparse([header, ...rows], {
+    });
+  const dialect = {
     delimiter,
     newline: NEWLINE,
     quotes: (cell: string) => ANY_DELIMITER.test(cell),
-  });
-  return BYTE_ORDER_MARK + table + NEWLINE;
+  };
+
+  const parts = [BYTE_ORDER_MARK + Papa.unparse([header], dialect)];
+  await forEachPaced(inChunks(csvRows(collection), ROWS_PER_PART), (rows) =>
+    parts.push(Papa.unparse(rows.map(cellsOf), dialect)),
+  );
+  return parts.join(NEWLINE) + NEWLINE;
 }

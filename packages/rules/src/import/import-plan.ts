@@ -1,12 +1,12 @@
 import type { Batch, Beer, Collection, ListName } from "@kratje/schemas";
 import { groupBy } from "../arrays";
 import { beerIdentity } from "../beer-identity";
+import { forEachPaced } from "../pace";
 import { batchShows, isLive, shownBeers } from "../visibility";
 import { checkRoom } from "./check-room";
 import type { Draft, DraftBatch, DraftBeer, DraftTasting } from "./drafts";
 import { type PlannedGroup, planGroups } from "./group-plan";
 import { BATCH_LIKENESSES, takeMatches, TASTING_LIKENESSES } from "./likeness";
-import { forEachPaced } from "./pace";
 
 export interface PlannedBeer {
   draft: DraftBeer;

@@ -1,5 +1,6 @@
 import { EXPORT_FORMAT, LIMITS } from "@kratje/schemas";
 import { groupBy } from "../arrays";
+import { giveWay } from "../pace";
 import { type Backup, readBackup } from "./files/backup";
 import { decodeText } from "./files/decode";
 import { readDelimited } from "./files/delimited";
@@ -7,7 +8,6 @@ import { isObject, jsonTable } from "./files/json-table";
 import { isFilled, type Sheet } from "./files/sheet";
 import { readWorkbook } from "./files/workbook";
 import { columnCount, findLayout, type Layout } from "./layout";
-import { giveWay } from "./pace";
 import { FileRefusal } from "./problems";
 
 export interface PickedFile {

@@ -1,3 +1,4 @@
+import { forEachPaced } from "../pace";
 import type { Choices } from "./choices";
 import type { Draft, DraftBeer } from "./drafts";
 import { isFilled } from "./files/sheet";
@@ -5,7 +6,6 @@ import { Gathering } from "./gathering";
 import { bodyStart, headersOf } from "./layout";
 import type { Table } from "./open-file";
 import { OwnRows } from "./own-rows";
-import { forEachPaced } from "./pace";
 import { FileRefusal } from "./problems";
 import { placingOf, tastingOf } from "./row-meaning";
 import { foreignText, type ReadRow, rowReader } from "./rows";

@@ -10,10 +10,10 @@ import { idsOf } from "../arrays";
 import { replayCounts, totalBottles, withCounts } from "../counts";
 import { MINUTE_MS } from "../durations";
 import { mergeRecord } from "../merge";
+import { forEachPaced, giveWay } from "../pace";
 import { recordKey } from "../record-key";
 import { batchShows, isLive, shownBeers } from "../visibility";
 import { checkRoom } from "./check-room";
-import { forEachPaced, giveWay } from "./pace";
 
 type AnyRecord = Records[TableName];
 

@@ -18,7 +18,7 @@ export async function restoring(guide: Guide): Promise<void> {
   await phone.cellar.write((edit) => deleteBeers(edit, finished));
   await pickUp(guide, phone, "/import");
 
-  await app.chooseFile("kratje.csv", exportCsv(collection, "en"), t("importing.choose"));
+  await app.chooseFile("kratje.csv", await exportCsv(collection, "en"), t("importing.choose"));
   await stop("repeats", app.group(t("importing.repeats")));
   await app.chooseFile("kratje.json", backup, t("importing.chooseAnother"));
   await stop("restore-preview", t("importing.leaving", { count: 4 }));

@@ -31,7 +31,9 @@ function ExportRow({ kind }: { kind: keyof typeof KINDS }): ReactNode {
     const collection = await cellar.read(readCollection);
     const now = new Date(cellar.now());
     const text =
-      kind === "json" ? exportJson(collection, now.toISOString()) : exportCsv(collection, language);
+      kind === "json"
+        ? exportJson(collection, now.toISOString())
+        : await exportCsv(collection, language);
     await shareFile({ name: `kratje-${dayOf(now)}.${kind}`, mimeType, text });
   }
 

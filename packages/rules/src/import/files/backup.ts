@@ -1,6 +1,6 @@
 import { type Collection, EXPORT_VERSION, exportFileSchema, TABLES } from "@kratje/schemas";
 import { UNSHARED } from "../../merge";
-import { forEachPaced } from "../pace";
+import { forEachPaced } from "../../pace";
 import { FileRefusal } from "../problems";
 
 /** Kratje's own JSON export. */

@@ -1,6 +1,6 @@
 import Papa from "papaparse";
+import { giveWay } from "../../pace";
 import { findLayout } from "../layout";
-import { giveWay } from "../pace";
 import { FileRefusal } from "../problems";
 import type { Sheet } from "./sheet";
 

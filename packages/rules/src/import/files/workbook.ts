@@ -1,7 +1,7 @@
 import { LIMITS } from "@kratje/schemas";
 import { type UnzipFileInfo, unzipSync } from "fflate";
 import { readXlsx } from "hucre/xlsx";
-import { forEachPaced } from "../pace";
+import { forEachPaced } from "../../pace";
 import { FileRefusal } from "../problems";
 import type { Sheet } from "./sheet";
 import { cellText } from "./workbook-cell";
