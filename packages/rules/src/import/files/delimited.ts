@@ -5,6 +5,8 @@ import { FileRefusal } from "../problems";
 import type { Sheet } from "./sheet";
 
 const CHARACTERS_PER_TURN = 250_000;
+// Papa cuts each chunk off the text, and on Hermes that copies all the rest.
+const MOST_TURNS = 12;
 // Excel hides a first line of "sep=;", and does not number it.
 const EXCEL_HINT = { comments: "sep=" };
 
@@ -34,7 +36,7 @@ export function readDelimited(saved: string): Promise<Sheet> {
       ...EXCEL_HINT,
       delimiter,
       newline: "\n",
-      chunkSize: CHARACTERS_PER_TURN,
+      chunkSize: Math.max(CHARACTERS_PER_TURN, Math.ceil(text.length / MOST_TURNS)),
       chunk({ data, errors }: Papa.ParseResult<string[]>, parser: Papa.Parser) {
         parser.pause();
         // A stray quote swallows the rows after it. One in the unfinished last row may yet close.
