@@ -9,6 +9,14 @@ import { type ClockReading, correctClock } from "./clock";
 import { queueEverything, readQueued } from "./outbox";
 import type { SyncRun } from "./run";
 
+interface Arrival {
+  page: PullAnswer;
+  reading: ClockReading;
+}
+
+// A tap that writes has to wait for the commit under way.
+const MOST_PAGES_PER_COMMIT = 4;
+
 /** Only a queued record can be newer than the server's copy, so only those are compared. */
 async function mergePulled(
   edit: Edit,
@@ -34,35 +42,52 @@ async function mergePulled(
   await edit.db.deleteFrom("outbox").where("seq", "in", anyOf(outdated)).execute();
 }
 
-/** Each page is stored together with its cursor, so a pull can stop anywhere and go on later. */
-export async function pull({ cellar, session, deviceTime, onMoved }: SyncRun): Promise<void> {
-  function request(since: string | null): Promise<{ page: PullAnswer; reading: ClockReading }> {
-    const sent = deviceTime();
-    const answer = session.call(pullChanges(since)).then((page) => ({
-      page,
-      reading: { sent, received: deviceTime(), serverTime: page.server_time },
-    }));
-    // It may fail while the page before it is still being stored, and is awaited only after that.
-    answer.catch(() => undefined);
-    return answer;
-  }
+async function fetchPage({ session, deviceTime }: SyncRun, since: string | null): Promise<Arrival> {
+  const sent = deviceTime();
+  const page = await session.call(pullChanges(since));
+  return { page, reading: { sent, received: deviceTime(), serverTime: page.server_time } };
+}
 
-  let next = request(cellar.state().cursor);
-  for (let more = true; more;) {
-    const { page, reading } = await next;
-    more = page.more;
-    if (more) next = request(page.cursor);
-
-    await session.write(async (edit) => {
+/** Pages are stored together with their cursor, so a pull can stop anywhere and go on later. */
+async function storePages({ session, onMoved }: SyncRun, arrivals: Arrival[]): Promise<void> {
+  const last = arrivals.at(-1)?.page;
+  if (!last) return;
+  await session.write(async (edit) => {
+    for (const { page, reading } of arrivals) {
       // First, or a wrongly dated change would beat a later one from another device.
       await correctClock(edit, reading);
       if (page.reset) await queueEverything(edit);
       for (const table of TABLES) await mergePulled(edit, table, page.changes[table] ?? []);
-      await edit.remember({
-        cursor: page.cursor,
-        ...(!page.more && { lastPulledAt: page.server_time }),
-      });
+    }
+    await edit.remember({
+      cursor: last.cursor,
+      ...(!last.more && { lastPulledAt: last.server_time }),
     });
-    onMoved("pulled", Object.values(page.changes).flat().length);
+  });
+  onMoved("pulled", arrivals.flatMap(({ page }) => Object.values(page.changes).flat()).length);
+}
+
+/** Pages that arrive while others are being stored share the next commit, which is the dear part. */
+export async function pull(run: SyncRun): Promise<void> {
+  const arrived: Arrival[] = [];
+  let storing = Promise.resolve();
+  let busy = false;
+  let { cursor } = run.cellar.state();
+  try {
+    for (let more = true; more;) {
+      const arrival = await fetchPage(run, cursor);
+      ({ cursor, more } = arrival.page);
+      arrived.push(arrival);
+      if (busy && arrived.length < MOST_PAGES_PER_COMMIT) continue;
+
+      await storing;
+      busy = true;
+      storing = storePages(run, arrived.splice(0)).finally(() => (busy = false));
+      // It may fail during the next request, and is awaited only after that.
+      storing.catch(() => undefined);
+    }
+  } finally {
+    await storing;
+    await storePages(run, arrived);
   }
 }
