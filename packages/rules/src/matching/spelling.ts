@@ -26,7 +26,7 @@ const withSpaceAt = (word: string, at: number): string => `${word.slice(0, at)} 
 const swappedAt = (word: string, at: number): string =>
   word.slice(0, at - 1) + word.charAt(at) + word.charAt(at - 1) + word.slice(at + 1);
 
-/** "stbernardus" as "st bernardus". The longer of its two words is among the candidates. */
+/** "stbernardus" as "st bernardus". The word that holds a whole half of it is among the candidates. */
 function withSpaceAdded(word: string, candidates: readonly string[]): string[] {
   return placesWithin(word)
     .filter((at) => {
