@@ -25,8 +25,6 @@ interface Props extends PropsWithChildren {
   subtitle?: string;
   /** Stays in view while the rest scrolls. */
   footer?: ReactNode;
-  /** While another sheet lies over it. */
-  covered?: boolean;
   onClose(): void;
 }
 
@@ -38,13 +36,13 @@ const QUICKLY = { duration: 180 };
 const OuterSheetContext = createContext<((covered: boolean) => void) | null>(null);
 
 /** The app's one kind of overlay. It is open for as long as it is mounted. */
-export function Sheet({ title, subtitle, footer, covered, onClose, children }: Props): ReactNode {
+export function Sheet({ title, subtitle, footer, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { cover } = useOverlays();
   const coverOuter = use(OuterSheetContext);
-  const [innerOpen, setInnerOpen] = useState(false);
+  const [covered, setCovered] = useState(false);
   const drop = useSharedValue(RISE);
 
   // A link may open another screen. The sheet then waits, with its own, until that is closed.
@@ -77,7 +75,7 @@ export function Sheet({ title, subtitle, footer, covered, onClose, children }: P
         behavior="padding"
         role="dialog"
         aria-modal
-        aria-hidden={covered || innerOpen}
+        aria-hidden={covered}
         aria-label={title}
         onAccessibilityEscape={onClose}
         style={[styles.layer, { paddingTop: insets.top + 48 }, !focused && styles.away]}
@@ -100,7 +98,7 @@ export function Sheet({ title, subtitle, footer, covered, onClose, children }: P
               <Detail>{subtitle}</Detail>
             </View>
           </GestureDetector>
-          <OuterSheetContext value={setInnerOpen}>
+          <OuterSheetContext value={setCovered}>
             <SheetBody>{children}</SheetBody>
             {footer && <View style={styles.footer}>{footer}</View>}
           </OuterSheetContext>

@@ -6,13 +6,14 @@ import { DiscardQuestion } from "./DiscardQuestion";
 export function GuardedSheet({
   edited,
   onClose,
+  children,
   ...sheet
 }: ComponentProps<typeof Sheet> & { edited?: boolean }): ReactNode {
   const [asking, setAsking] = useState(false);
   return (
-    <>
-      <Sheet {...sheet} covered={asking} onClose={edited ? () => setAsking(true) : onClose} />
+    <Sheet {...sheet} onClose={edited ? () => setAsking(true) : onClose}>
+      {children}
       {asking && <DiscardQuestion onYes={onClose} onClose={() => setAsking(false)} />}
-    </>
+    </Sheet>
   );
 }
