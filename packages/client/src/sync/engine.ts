@@ -10,7 +10,7 @@ import type { SyncRun } from "./run";
 export interface SyncStatus extends QueueSize {
   /** The records that the sync under way has moved so far. Null if there is none. */
   progress: { pulled: number; pushed: number } | null;
-  /** Why the last sync failed. "device" is a fault on this side, such as full storage. */
+  /** Why the last sync failed, until the next begins. "device" is a fault on this side, such as full storage. */
   failure: ErrorCode | "device" | null;
 }
 
@@ -64,7 +64,7 @@ export function syncEngine({ cellar, account, deviceTime, onStatus }: Parts): Sy
         onStatus({ progress });
       },
     };
-    onStatus({ progress });
+    onStatus({ progress, failure: null });
     await pull(run);
     const { waiting, rejected } = await reportQueue();
     if (waiting + rejected > 0) await push(run).finally(reportQueue);

@@ -20,9 +20,7 @@ export function SyncSection(): ReactNode {
   const { run } = useAttempt();
   const status = useKratjeSelector((state) => state.sync);
   const lastPulledAt = useKratjeSelector((state) => state.device.lastPulledAt);
-  const { waiting, rejected, progress } = status;
-  // Why the last sync failed says nothing about the one that is under way.
-  const failure = progress ? null : status.failure;
+  const { waiting, rejected, progress, failure } = status;
   const sending = progress !== null && progress.pushed > 0;
 
   const details = [
