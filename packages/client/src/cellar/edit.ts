@@ -12,7 +12,7 @@ export interface Sources {
   newId(): string;
 }
 
-type DescriptionTable = Exclude<TableName, "consumptions" | "adjustments">;
+export type DescriptionTable = Exclude<TableName, "consumptions" | "adjustments">;
 
 /** One transaction on the collection. It notes what it writes, so that counts can follow. */
 export class Edit {

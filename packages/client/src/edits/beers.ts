@@ -5,6 +5,7 @@ import type { Edit } from "../cellar/edit";
 import { readCachedEntry } from "../queries/barcode";
 import { readBatchesOf, readById, readOrRefuse } from "../queries/records";
 import { deleteBatches } from "./batches";
+import { reviseById } from "./revise-by-id";
 import type { Undo } from "./undo";
 
 export type BeerDetails = Omit<Beer, "id" | "catalog_id" | "created_at" | "updated_at" | "deleted">;
@@ -46,9 +47,7 @@ export async function moveBeers(edit: Edit, ids: readonly string[], list: ListNa
   await edit.revise("beers", beers, { list, deleted: false });
   return async (later) => {
     for (const [former, moved] of groupBy(beers, (beer) => beer.list)) {
-      await later.revise("beers", await readById(later.db, "beers", idsOf(moved)), {
-        list: former,
-      });
+      await reviseById(later, "beers", idsOf(moved), { list: former });
     }
   };
 }
@@ -56,10 +55,10 @@ export async function moveBeers(edit: Edit, ids: readonly string[], list: ListNa
 export async function deleteBeers(edit: Edit, ids: readonly string[]): Promise<Undo> {
   const batches = (await readBatchesOf(edit.db, ids)).filter(batchShows);
   const restoreBatches = await deleteBatches(edit, idsOf(batches));
-  await edit.revise("beers", await readById(edit.db, "beers", ids), { deleted: true });
+  await reviseById(edit, "beers", ids, { deleted: true });
 
   return async (later) => {
-    await later.revise("beers", await readById(later.db, "beers", ids), { deleted: false });
+    await reviseById(later, "beers", ids, { deleted: false });
     await restoreBatches(later);
   };
 }

@@ -1,9 +1,10 @@
 import { sameBottles, sameSpot, type Spot } from "@kratje/rules/same-bottles";
 import { type Batch, LIMITS, Refusal } from "@kratje/schemas";
 import type { Edit } from "../cellar/edit";
-import { readBatchesOf, readById, readOrRefuse } from "../queries/records";
+import { readBatchesOf, readOrRefuse } from "../queries/records";
 import { type BatchDetails, editBatch, newBatch } from "./batches";
 import { logAdjustments } from "./ledger";
+import { reviseById } from "./revise-by-id";
 import type { Undo } from "./undo";
 import { undoEntries } from "./undo-entries";
 
@@ -32,8 +33,7 @@ export async function moveBottles(
   if (quantity === batch.count) {
     await editBatch(edit, batchId, to);
     const from = { place: batch.place, shelf: batch.shelf };
-    return async (later) =>
-      later.revise("batches", await readById(later.db, "batches", [batchId]), from);
+    return (later) => reviseById(later, "batches", [batchId], from);
   }
 
   const moved = { ...batch, ...to, count: quantity };

@@ -2,10 +2,11 @@ import { replayCounts, totalBottles, touches } from "@kratje/rules/counts";
 import { batchShows } from "@kratje/rules/visibility";
 import { type Adjustment, type LedgerEntry, Refusal } from "@kratje/schemas";
 import type { Edit } from "../cellar/edit";
-import { readBatchesOf, readById, readLedgerOf, readOrRefuse } from "../queries/records";
+import { readBatchesOf, readLedgerOf, readOrRefuse } from "../queries/records";
 import { readTallies } from "../stock-take/stock-take";
 import { undoRemovals } from "./batches";
 import { strikeOut } from "./ledger";
+import { reviseById } from "./revise-by-id";
 
 /** Once moved bottles are drunk, or either side is counted, taking the move back would make or lose some. */
 async function takeBackMove(
@@ -22,8 +23,7 @@ async function takeBackMove(
   if ([...ofTarget, ...recounts, ...tallies].some(({ at }) => at >= move.at))
     throw new Refusal("cannot_undo_move");
   // A batch that was made for this move goes with it.
-  if (ofTarget.length === 0)
-    await edit.revise("batches", await readById(edit.db, "batches", [targetId]), { deleted: true });
+  if (ofTarget.length === 0) await reviseById(edit, "batches", [targetId], { deleted: true });
 }
 
 async function undoEntry(edit: Edit, entry: LedgerEntry): Promise<void> {

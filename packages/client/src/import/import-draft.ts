@@ -14,8 +14,9 @@ import { deleteBatches } from "../edits/batches";
 import { deleteBeers, moveBeers } from "../edits/beers";
 import { addGroup, addToGroup, deleteGroup, removeFromGroup } from "../edits/groups";
 import { logAdjustments } from "../edits/ledger";
+import { reviseById } from "../edits/revise-by-id";
 import type { Undo } from "../edits/undo";
-import { readById, readCollection } from "../queries/records";
+import { readCollection } from "../queries/records";
 import { inSteps, type OnProgress } from "./progress";
 
 /**
@@ -68,8 +69,7 @@ async function addBeers(
   return async (later) => {
     await deleteBatches(later, added.batches);
     await deleteBeers(later, added.beers);
-    const tasted = await readById(later.db, "tastings", added.tastings);
-    await later.revise("tastings", tasted, { deleted: true });
+    await reviseById(later, "tastings", added.tastings, { deleted: true });
     await moveBack(later);
   };
 }
