@@ -15,6 +15,7 @@ const DIALECTS: Record<Language, { delimiter: string; decimalMark: string }> = {
 // Without it Excel reads UTF-8 as Windows-1252.
 const BYTE_ORDER_MARK = "\ufeff";
 const NEWLINE = "\r\n";
+// Papa sets itself up anew for each call.
 const ROWS_PER_PART = 10;
 
 // Import dialogs tend to split on all of these at once.
